@@ -1,0 +1,20 @@
+const esModules = ['immer', '@reduxjs', 'react-redux', 'file-type', 'strtok3', 'token-types', 'uint8array-extras', '@tokenizer', '@borewit']
+const ignoreAllBut = packages => [`node_modules/(?!(${packages.join('|')}))`]
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'shared',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/core,src/formats,src/locales,src/styles,server,scripts,tests/durability,tests/project}/**/*.test.js'],
+      transformIgnorePatterns: ignoreAllBut(esModules)
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{src/device,src/views,tests/phone}/**/*.test.js'],
+      transformIgnorePatterns: ignoreAllBut([...esModules, '@?react-native', '@dr.pogodin', '@shopify', 'react-router'])
+    }
+  ]
+}
