@@ -1,6 +1,9 @@
-import { Vibration } from 'react-native'
+import { NativeModules, Platform, Vibration } from 'react-native'
 
 const PULSE_MS = 30
 
-/** iOS keeps its own pulse length, and vibrates during capture only because the microphone's session allows it. */
-export const confirmPin = () => Vibration.vibrate(PULSE_MS)
+/** On iOS it is felt during capture only because the microphone's session allows haptics. */
+export function confirmPin () {
+  if (Platform.OS === 'ios') NativeModules.PinHaptics.tap()
+  else Vibration.vibrate(PULSE_MS)
+}

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VoiceRecorderPins</string>
+    <string name="app_name">Voice Recorder Pins</string>
 </resources>
