@@ -1,0 +1,53 @@
+import fs from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+
+/**
+ * The native half of @dr.pogodin/react-native-fs, as patched, on a temporary folder.
+ * It keeps each phone's quirks, and lists the calls made in `calls`.
+ */
+export function installNativeFs ({ NativeModules, Platform }) {
+  const root = fs.mkdtempSync(path.join(tmpdir(), 'phone files '))
+  const documents = path.join(root, 'Documents')
+  const caches = path.join(root, 'Caches')
+  fs.mkdirSync(documents)
+  fs.mkdirSync(caches)
+  const isIos = Platform.OS === 'ios'
+  const calls = []
+
+  const methods = {
+    exists: file => fs.existsSync(file),
+    mkdir: folder => { fs.mkdirSync(folder, { recursive: true }) },
+    unlink: file => fs.rmSync(file, { recursive: true }),
+    readDir: folder => fs.readdirSync(folder).map(name => ({ name, path: path.join(folder, name) })),
+    stat: file => ({ size: fs.statSync(file).size }),
+    getFSInfo () {
+      const { bavail, blocks, bsize } = fs.statfsSync(root)
+      return { freeSpace: bavail * bsize, totalSpace: blocks * bsize }
+    },
+    moveFile (from, to) {
+      if (isIos && fs.existsSync(to)) throw new Error('An item with the same name already exists')
+      fs.renameSync(from, to)
+    },
+    read (file, length, position) {
+      const rest = fs.readFileSync(file).subarray(position)
+      return (isIos && length <= 0 ? rest : rest.subarray(0, length)).toString('base64')
+    },
+    write (file, base64, position) {
+      const bytes = Buffer.from(base64, 'base64')
+      const start = isIos && !fs.existsSync(file) ? 0 : position
+      const handle = fs.openSync(file, fs.constants.O_RDWR | fs.constants.O_CREAT)
+      fs.writeSync(handle, bytes, 0, bytes.length, start < 0 ? fs.fstatSync(handle).size : start)
+      fs.closeSync(handle)
+    }
+  }
+
+  NativeModules.ReactNativeFs = { getConstants: () => ({ DocumentDirectoryPath: documents, CachesDirectoryPath: caches }) }
+  for (const [name, method] of Object.entries(methods)) {
+    NativeModules.ReactNativeFs[name] = async (...args) => {
+      calls.push(name)
+      return method(...args)
+    }
+  }
+  return { documents, caches, calls, dispose: () => fs.rmSync(root, { recursive: true }) }
+}

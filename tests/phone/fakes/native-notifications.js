@@ -1,0 +1,70 @@
+import { setImmediate } from 'node:timers/promises'
+
+const NOT_DETERMINED = -1
+const DENIED = 0
+const AUTHORIZED = 1
+const EVENT = 'app.notifee.notification-event'
+const IOS_BACKGROUND_EVENT = 'app.notifee.notification-event-background'
+const SERVICE_TASK = 'app.notifee.foreground-service-headless-task'
+
+/** The native half of react-native-notify-kit, with Android's service and its headless tasks. */
+export function installNativeNotifications ({ AppRegistry, DeviceEventEmitter, NativeModules, Platform }) {
+  const isAndroid = Platform.OS === 'android'
+  const tasks = {}
+  AppRegistry.registerHeadlessTask = (name, provider) => { tasks[name] = provider }
+
+  const phone = {
+    permission: isAndroid ? DENIED : NOT_DETERMINED,
+    inForeground: true,
+    // Set while the permission prompt is open.
+    answerPrompt: null,
+    displayed: new Map(),
+    channels: new Map(),
+    categories: [],
+    service: null,
+    // JavaScript timers run in Android's background only while one of these does.
+    runningTasks: 0,
+    allow () { phone.permission = AUTHORIZED },
+    async emit (type, detail) {
+      if (isAndroid && !phone.inForeground) await tasks[EVENT]()({ type, detail })
+      else DeviceEventEmitter.emit(phone.inForeground ? EVENT : IOS_BACKGROUND_EVENT, { type, detail })
+    }
+  }
+  const settings = () => ({ authorizationStatus: phone.permission })
+
+  function startService (notification) {
+    if (!phone.inForeground) throw new Error('ForegroundServiceStartNotAllowedException')
+    phone.service = notification
+    phone.runningTasks++
+    tasks[SERVICE_TASK]()({ notification }).then(() => phone.runningTasks--)
+  }
+
+  NativeModules.NotifeeApiModule = {
+    addListener () {},
+    removeListeners () {},
+    getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
+    getNotificationSettings: async () => settings(),
+    async requestPermission () {
+      if (phone.permission !== AUTHORIZED) {
+        phone.permission = await new Promise(resolve => { phone.answerPrompt = allowed => resolve(allowed ? AUTHORIZED : DENIED) })
+      }
+      return settings()
+    },
+    async createChannel (channel) { phone.channels.set(channel.id, channel) },
+    async setNotificationCategories (categories) { phone.categories = categories },
+    async displayNotification (notification) {
+      // Posting runs on a thread pool, so calls made later can overtake it.
+      await setImmediate()
+      const asService = isAndroid && notification.android.asForegroundService
+      if (asService && !phone.service) startService(notification)
+      if (phone.permission === AUTHORIZED) phone.displayed.set(notification.id, notification)
+      else if (!asService) throw new Error('Notifications are not allowed')
+    },
+    async cancelDisplayedNotification (id) { phone.displayed.delete(id) },
+    async stopForegroundService () {
+      phone.displayed.delete(phone.service?.id)
+      phone.service = null
+    }
+  }
+  return phone
+}
