@@ -1,0 +1,80 @@
+/* eslint-env jest */
+import path from 'node:path'
+import { XMLValidator } from 'fast-xml-parser'
+
+import { ANDROID_APP, appSource, captures, exists, filesIn, read, readXml } from './project'
+
+const SOURCES = `${ANDROID_APP}/java/app/voicerecorderpins`
+const LIBRARY_SOURCES = ['react-native-notify-kit', 'react-native-audio-api'].map(name => `node_modules/${name}/android/src/main/java`)
+
+const xmlFiles = filesIn('android/app/src', /\.xml$/)
+const [manifest] = readXml(`${ANDROID_APP}/AndroidManifest.xml`).manifest
+const [application] = manifest.application
+const nameOf = element => element['android:name']
+const declared = manifest['uses-permission'].filter(element => element['tools:node'] !== 'remove').map(nameOf)
+const permission = name => `android.permission.${name}`
+
+test('the XML files are well formed', () => {
+  for (const file of xmlFiles) expect([file, XMLValidator.validate(read(file))]).toEqual([file, true])
+})
+
+test('every resource that is referred to is defined', () => {
+  const defined = xmlFiles.flatMap(file => {
+    const [type] = path.basename(path.dirname(file)).split('-')
+    if (type !== 'values') return `${type}/${path.basename(file, '.xml')}`
+    return [...read(file).matchAll(/<(color|string|style) name="(\w+)"/g)].map(([, kind, name]) => `${kind}/${name}`)
+  })
+  const used = [
+    ...captures(xmlFiles.map(read).join('\n'), /[">]@(\w+\/(?!abc_)\w+)/g),
+    ...captures(appSource(), /SMALL_ICON = '(\w+)'/g).map(name => `drawable/${name}`)
+  ]
+  expect(used).toContain('drawable/ic_notification')
+  expect(used.filter(name => !defined.includes(name))).toEqual([])
+})
+
+test('every class that the manifest names exists', () => {
+  const names = [application, ...application.activity, ...application.service, ...application.receiver].map(nameOf)
+  const candidates = name => name.startsWith('.')
+    ? [`${SOURCES}/${name.slice(1)}`]
+    : LIBRARY_SOURCES.map(folder => `${folder}/${name.replaceAll('.', '/')}`)
+  expect(names.filter(name => !candidates(name).some(file => exists(`${file}.kt`) || exists(`${file}.java`)))).toEqual([])
+})
+
+test('each permission that the code asks for is declared', () => {
+  const asked = captures(appSource(), /PERMISSIONS\.ANDROID\.(\w+)/g)
+  expect(asked).toContain('RECORD_AUDIO')
+  expect(declared).toEqual(expect.arrayContaining([...asked, 'POST_NOTIFICATIONS', 'VIBRATE'].map(permission)))
+})
+
+test.each([
+  ['app.notifee.core.ForegroundService', 'microphone', 'FOREGROUND_SERVICE_MICROPHONE'],
+  ['com.swmansion.audioapi.system.CentralizedForegroundService', 'mediaPlayback', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK']
+])('%s has its type and the permission for it', (name, type, needed) => {
+  expect(application.service.find(service => nameOf(service) === name)['android:foregroundServiceType']).toBe(type)
+  expect(declared).toEqual(expect.arrayContaining(['FOREGROUND_SERVICE', needed].map(permission)))
+})
+
+test.each(['SEND', 'VIEW'])('%s brings audio and video to the one running activity', action => {
+  const [activity] = application.activity
+  const filter = activity['intent-filter'].find(({ action: actions }) => actions.map(nameOf).includes(`android.intent.action.${action}`))
+  expect(filter.data.map(data => data['android:mimeType'])).toEqual(expect.arrayContaining(['audio/*', 'video/*']))
+  expect(activity['android:launchMode']).toBe('singleTask')
+})
+
+test('a release speaks plain HTTP to loopback only', () => {
+  const [config] = readXml('android/app/src/release/res/xml/network_security_config.xml')['network-security-config']
+  expect(config['base-config'][0].cleartextTrafficPermitted).toBe('false')
+  expect(config['domain-config'].flatMap(({ domain }) => domain.map(host => host['#text']))).toEqual(['localhost', '127.0.0.1'])
+})
+
+test('every font that the build copies is installed', () => {
+  const fonts = captures(read('android/app/build.gradle'), /: "(\S+\.ttf)"/g)
+  expect(fonts).toHaveLength(3)
+  expect(fonts.filter(font => !exists(`node_modules/@expo-google-fonts/${font}`))).toEqual([])
+})
+
+test('the native side uses the names that JavaScript registers', () => {
+  const { name, displayName } = JSON.parse(read('app.json'))
+  expect(read(`${SOURCES}/MainActivity.kt`)).toContain(`getMainComponentName(): String = "${name}"`)
+  expect(read(`${ANDROID_APP}/res/values/strings.xml`)).toContain(`>${displayName}<`)
+})

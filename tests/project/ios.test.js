@@ -1,0 +1,96 @@
+/* eslint-env jest */
+import fs from 'node:fs'
+import path from 'node:path'
+import { XMLValidator } from 'fast-xml-parser'
+import { PNG } from 'pngjs'
+import xcode from 'xcode'
+
+import { appSource, captures, exists, filesIn, IOS_APP, read, readPlist, resolve } from './project'
+
+const PBXPROJ = 'ios/VoiceRecorderPins.xcodeproj/project.pbxproj'
+const HANDLERS = { CAMERA: 'Camera', MICROPHONE: 'Microphone', PHOTO_LIBRARY: 'PhotoLibrary' }
+
+const info = readPlist(`${IOS_APP}/Info.plist`)
+const { objects } = xcode.project(resolve(PBXPROJ)).parseSync().hash.project
+const section = name => Object.values(objects[name]).filter(object => object.isa)
+const unquote = text => text.replaceAll('"', '')
+
+/** The names of the files in the app's build phase of that kind. */
+const built = phase => section(phase)[0].files.map(({ value }) => {
+  const { fileRef } = objects.PBXBuildFile[value]
+  return unquote((objects.PBXFileReference[fileRef] ?? objects.PBXVariantGroup[fileRef]).name)
+})
+
+test('every object that the project refers to is defined', () => {
+  const defined = new Set(Object.values(objects).flatMap(Object.keys))
+  const schemes = filesIn('ios/VoiceRecorderPins.xcodeproj', /\.xcscheme$/)
+  const used = captures([PBXPROJ, ...schemes].map(read).join('\n'), /\b([0-9A-F]{24})\b/g)
+  expect(used.filter(id => !defined.has(id))).toEqual([])
+})
+
+test('every file that the project names exists, apart from what CocoaPods and the build write', () => {
+  const files = section('PBXFileReference')
+    .filter(({ sourceTree, lastKnownFileType }) => sourceTree === '"<group>"' && lastKnownFileType !== 'text.xcconfig')
+    .map(file => path.join('ios', unquote(file.path)))
+  expect(files).toContain(`${IOS_APP}/Info.plist`)
+  expect(files.filter(file => !exists(file))).toEqual([])
+})
+
+test('every source file is compiled', () => {
+  expect(built('PBXSourcesBuildPhase').sort()).toEqual(filesIn(IOS_APP, /\.(swift|m)$/).map(file => path.basename(file)).sort())
+})
+
+test('the XML files are well formed', () => {
+  for (const file of filesIn(IOS_APP, /\.(plist|xcprivacy|storyboard)$/)) {
+    expect([file, XMLValidator.validate(read(file))]).toEqual([file, true])
+  }
+})
+
+test('every font that Info.plist lists is bundled', () => {
+  const iconFonts = fs.readdirSync(resolve('node_modules/@react-native-vector-icons/material-icons/fonts'))
+  const appFonts = built('PBXResourcesBuildPhase').filter(name => name.endsWith('.ttf'))
+  expect([...info.UIAppFonts].sort()).toEqual([...iconFonts, ...appFonts].sort())
+})
+
+test('each permission that the code asks for has its handler and its description', () => {
+  const asked = captures(appSource(), /PERMISSIONS\.IOS\.(\w+)/g)
+  const [handlers] = captures(read('ios/Podfile'), /setup_permissions\((.*)\)/g)
+  expect(asked).toContain('MICROPHONE')
+  for (const permission of asked) {
+    expect(handlers).toContain(`'${HANDLERS[permission]}'`)
+    expect(info[`NS${HANDLERS[permission]}UsageDescription`]).toMatch(/\w/)
+  }
+})
+
+test.each(info.CFBundleLocalizations)('every description is written in %s', language => {
+  const translated = captures(read(`${IOS_APP}/${language}.lproj/InfoPlist.strings`), /^"(\w+UsageDescription)" = "[^"]+";$/gm)
+  expect(translated.sort()).toEqual(Object.keys(info).filter(key => key.endsWith('UsageDescription')).sort())
+  expect(built('PBXResourcesBuildPhase')).toContain('InfoPlist.strings')
+})
+
+test('the app records in the background, and is given its own copy of incoming files', () => {
+  expect(info).toMatchObject({ UIBackgroundModes: ['audio'], LSSupportsOpeningDocumentsInPlace: false })
+  expect(info.CFBundleDocumentTypes.flatMap(type => type.LSItemContentTypes)).toEqual(['public.audio', 'public.movie'])
+})
+
+test('the privacy manifest is bundled, and gives a reason for reading the free space', () => {
+  const { NSPrivacyAccessedAPITypes: uses } = readPlist(`${IOS_APP}/PrivacyInfo.xcprivacy`)
+  expect(uses.map(use => use.NSPrivacyAccessedAPIType)).toContain('NSPrivacyAccessedAPICategoryDiskSpace')
+  expect(built('PBXResourcesBuildPhase')).toContain('PrivacyInfo.xcprivacy')
+})
+
+test('the catalogue holds every image it names, and the icon is 1024 square with no alpha', () => {
+  const images = filesIn(IOS_APP, /set\/Contents\.json$/)
+    .flatMap(file => JSON.parse(read(file)).images.map(({ filename }) => path.join(file, '..', filename)))
+  expect(images.filter(file => !exists(file))).toEqual([])
+  const icon = PNG.sync.read(fs.readFileSync(resolve(images.find(file => file.includes('AppIcon')))))
+  expect([icon.width, icon.height, icon.alpha]).toEqual([1024, 1024, false])
+})
+
+test('the native side uses the names that JavaScript registers', () => {
+  const { name, displayName } = JSON.parse(read('app.json'))
+  const [notificationId] = captures(appSource(), /STATUS_ID = '(\w+)'/g)
+  expect(info.CFBundleDisplayName).toBe(displayName)
+  expect(read(`${IOS_APP}/ReactRuntime.swift`)).toContain(`withModuleName: "${name}"`)
+  expect(read(`${IOS_APP}/AppDelegate.swift`)).toContain(`withIdentifiers: ["${notificationId}"]`)
+})

@@ -1,0 +1,73 @@
+/* eslint-env jest */
+import fs from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+
+import { captures, filesIn, read, resolve, run, runNode } from './project'
+
+const { dependencies } = JSON.parse(read('package.json'))
+const libraries = Object.keys(dependencies)
+const hasPodspec = name => fs.readdirSync(resolve('node_modules', name)).some(file => file.endsWith('.podspec'))
+const nativeLibraries = libraries.filter(name => name !== 'react-native' && hasPodspec(name))
+
+let linked
+beforeAll(() => { linked = JSON.parse(runNode('react-native/cli.js', ['config']).stdout).dependencies })
+
+test('every patch applies to the version that is pinned, and is explained in the docs', () => {
+  const { stdout } = runNode('patch-package/index.js', ['--error-on-fail', '--error-on-warn'])
+  const explained = read('docs/dependencies.md').split('## Patches')[1].split('\n## ')[0]
+  for (const file of filesIn('patches', /\.patch$/)) {
+    const parts = path.basename(file, '.patch').split('+')
+    const version = parts.pop()
+    const name = parts.join('/')
+    expect(dependencies[name]).toBe(version)
+    expect(stdout).toContain(name)
+    expect(explained).toContain(name)
+  }
+})
+
+test('autolinking takes every native library, but for the incoming files one on iOS', () => {
+  const unlinked = platform => nativeLibraries.filter(name => !linked[name]?.platforms[platform])
+  expect(nativeLibraries).toContain('react-native-audio-record')
+  expect(unlinked('android')).toEqual([])
+  expect(unlinked('ios')).toEqual(['react-native-receive-sharing-intent'])
+})
+
+test('no Expo runtime is linked', () => {
+  expect(Object.keys(linked).filter(name => /expo/.test(name))).toEqual([])
+})
+
+test('codegen writes the iOS interface of every library that has one', () => {
+  const output = fs.mkdtempSync(path.join(tmpdir(), 'codegen-'))
+  try {
+    runNode('react-native/scripts/generate-codegen-artifacts.js', ['--path', '.', '--targetPlatform', 'ios', '--outputPath', output])
+    const written = filesIn(output, /\.h$/).join('\n')
+    const names = nativeLibraries.map(name => JSON.parse(read(`node_modules/${name}/package.json`)).codegenConfig?.name).filter(Boolean)
+    expect(names).toContain('NotifeeSpec')
+    expect(names.filter(name => !written.includes(`/${name}/`))).toEqual([])
+  } finally {
+    fs.rmSync(output, { recursive: true })
+  }
+})
+
+test('the Podfile, the Gemfile and every podspec parse', () => {
+  const podspecs = Object.values(linked).map(({ platforms }) => platforms.ios?.podspecPath).filter(Boolean)
+  for (const file of ['ios/Podfile', 'Gemfile', ...podspecs]) {
+    expect(run('ruby', ['-c', file]).stdout).toContain('Syntax OK')
+  }
+})
+
+test("the app's Gradle scripts and the patched ones parse", () => {
+  const patched = filesIn('patches', /\.patch$/).flatMap(file => captures(read(file), /^\+\+\+ b\/(.*\.gradle)$/gm))
+  const scripts = ['android/settings.gradle', 'android/build.gradle', 'android/app/build.gradle', ...patched]
+  // Debian's groovy does not look for Java on the path.
+  const [JAVA_HOME] = captures(run('java', ['-XshowSettings:properties', '-version']).stderr, /java\.home = (.*)/g)
+  const { stdout } = run('groovy', ['tests/project/parse.groovy', ...scripts], { JAVA_HOME })
+  expect(stdout.trim().split('\n')).toEqual(scripts)
+})
+
+test('no Android library uses what Gradle 9 and its Android plugin have dropped', () => {
+  const scripts = Object.values(linked).flatMap(({ platforms }) => filesIn(platforms.android.sourceDir, /android\/build\.gradle(\.kts)?$/))
+  expect(scripts).toHaveLength(Object.keys(linked).length)
+  expect(scripts.filter(file => /jcenter\(\)|proguard-android\.txt/.test(read(file)))).toEqual([])
+})
