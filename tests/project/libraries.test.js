@@ -37,10 +37,10 @@ test('no Expo runtime is linked', () => {
   expect(Object.keys(linked).filter(name => /expo/.test(name))).toEqual([])
 })
 
-test('codegen writes the iOS interface of every library that has one', () => {
+test.each(['ios', 'android'])('codegen writes the %s interface of every library that has one', platform => {
   const output = fs.mkdtempSync(path.join(tmpdir(), 'codegen-'))
   try {
-    runNode('react-native/scripts/generate-codegen-artifacts.js', ['--path', '.', '--targetPlatform', 'ios', '--outputPath', output])
+    runNode('react-native/scripts/generate-codegen-artifacts.js', ['--path', '.', '--targetPlatform', platform, '--outputPath', output])
     const written = filesIn(output, /\.h$/).join('\n')
     const names = nativeLibraries.map(name => JSON.parse(read(`node_modules/${name}/package.json`)).codegenConfig?.name).filter(Boolean)
     expect(names).toContain('NotifeeSpec')
