@@ -1,0 +1,56 @@
+import { findChunks, pack, tagAt, uint64At } from './chunks'
+
+// AIFF states its sample rate as an 80-bit float: a biased exponent, then a 64-bit mantissa with its leading one.
+const EXPONENT_BIAS = 16383
+
+function rateFields (rate) {
+  const exponent = 31 - Math.clz32(rate)
+  return [['Uint16', EXPONENT_BIAS + exponent], ['Uint32', rate * 2 ** (31 - exponent)], ['Uint32', 0]]
+}
+
+const rateAt = (view, at) => Math.round(uint64At(view, at + 2) * 2 ** (view.getUint16(at) - EXPONENT_BIAS - 63))
+
+// The AIFF-C compression types that are plain PCM.
+const CODECS = new Map(Object.entries({
+  none: {},
+  twos: {},
+  in24: { sampleBytes: 3 },
+  in32: { sampleBytes: 4 },
+  sowt: { littleEndian: true },
+  'raw ': { sampleType: 'unsigned' },
+  fl32: { sampleType: 'float', sampleBytes: 4 },
+  fl64: { sampleType: 'float', sampleBytes: 8 }
+}))
+
+export const aiff = {
+  extension: 'aif',
+  littleEndian: false,
+
+  header: ({ sampleRate, channels, dataBytes }) => pack([
+    'FORM', ['Uint32', 46 + dataBytes], 'AIFF',
+    'COMM', ['Uint32', 18], ['Uint16', channels], ['Uint32', dataBytes / (channels * 2)], ['Uint16', 16], ...rateFields(sampleRate),
+    'SSND', ['Uint32', 8 + dataBytes], ['Uint32', 0], ['Uint32', 0]
+  ], false),
+
+  opens: head => tagAt(head, 0) === 'FORM' && ['AIFF', 'AIFC'].includes(tagAt(head, 8)),
+
+  async parse (read, head) {
+    const lengthOf = view => view.getUint32(4)
+    const chunks = await findChunks(read, ['COMM', 'SSND'], { start: 12, headBytes: 8, lengthOf, padded: true })
+    if (!chunks) return null
+    const { COMM: { view: common }, SSND: sound } = chunks
+    const codec = CODECS.get(tagAt(head, 8) === 'AIFC' ? tagAt(common, 18).toLowerCase() : 'none')
+    if (!codec) return null
+    const lead = 8 + sound.view.getUint32(0)
+    return {
+      sampleRate: rateAt(common, 8),
+      channels: common.getUint16(0),
+      sampleBytes: Math.ceil(common.getUint16(6) / 8),
+      sampleType: 'signed',
+      littleEndian: false,
+      ...codec,
+      dataOffset: sound.at + lead,
+      declaredBytes: Math.max(0, sound.bytes - lead)
+    }
+  }
+}

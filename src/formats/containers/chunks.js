@@ -1,0 +1,44 @@
+export const viewOf = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+
+export const tagAt = (view, at) =>
+  String.fromCharCode(view.getUint8(at), view.getUint8(at + 1), view.getUint8(at + 2), view.getUint8(at + 3))
+
+export const uint64At = (view, at) => view.getUint32(at) * 2 ** 32 + view.getUint32(at + 4)
+
+const FIELD_BYTES = { Uint16: 2, Uint32: 4, Float64: 8 }
+
+/** Lays out fields end to end. A field is a four-letter tag or `[type, value]`, with a DataView type name. */
+export function pack (fields, littleEndian) {
+  const bytesOf = field => typeof field === 'string' ? 4 : FIELD_BYTES[field[0]]
+  const bytes = new Uint8Array(fields.reduce((sum, field) => sum + bytesOf(field), 0))
+  const view = viewOf(bytes)
+  let at = 0
+  for (const field of fields) {
+    if (typeof field === 'string') bytes.set(Array.from(field, letter => letter.charCodeAt(0)), at)
+    else view[`set${field[0]}`](at, field[1], littleEndian)
+    at += bytesOf(field)
+  }
+  return bytes
+}
+
+const MOST_CHUNKS = 1000
+const PEEK_BYTES = 64
+
+/**
+ * Walks a file's chunks until each of `tags` is found. Gives `{ at, bytes, view }` by tag: where the chunk's body
+ * starts, its declared length, and a view of its first bytes. Gives null if one is missing.
+ */
+export async function findChunks (read, tags, { start, headBytes, lengthOf, padded }) {
+  const found = {}
+  let at = start
+  for (let seen = 0; seen < MOST_CHUNKS; seen++) {
+    const head = await read(at, headBytes + PEEK_BYTES)
+    if (head.length < headBytes) return null
+    const tag = tagAt(viewOf(head), 0)
+    const bytes = lengthOf(viewOf(head))
+    if (tags.includes(tag)) found[tag] = { at: at + headBytes, bytes, view: viewOf(head.subarray(headBytes)) }
+    if (tags.every(wanted => found[wanted])) return found
+    at += headBytes + bytes + (padded ? bytes % 2 : 0)
+  }
+  return null
+}

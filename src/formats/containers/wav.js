@@ -1,0 +1,40 @@
+import { findChunks, pack, tagAt } from './chunks'
+
+const INTEGER = 1
+const FLOAT = 3
+const EXTENSIBLE = 0xfffe
+
+export const wav = {
+  extension: 'wav',
+  littleEndian: true,
+
+  header: ({ sampleRate, channels, dataBytes }) => pack([
+    'RIFF', ['Uint32', 36 + dataBytes], 'WAVE',
+    'fmt ', ['Uint32', 16], ['Uint16', INTEGER], ['Uint16', channels], ['Uint32', sampleRate],
+    ['Uint32', sampleRate * channels * 2], ['Uint16', channels * 2], ['Uint16', 16],
+    'data', ['Uint32', dataBytes]
+  ], true),
+
+  opens: head => ['RIFF', 'RIFX', 'RF64'].includes(tagAt(head, 0)) && tagAt(head, 8) === 'WAVE',
+
+  async parse (read, head) {
+    const littleEndian = tagAt(head, 0) !== 'RIFX'
+    const lengthOf = view => view.getUint32(4, littleEndian)
+    const chunks = await findChunks(read, ['fmt ', 'data'], { start: 12, headBytes: 8, lengthOf, padded: true })
+    if (!chunks) return null
+    const word = at => chunks['fmt '].view.getUint16(at, littleEndian)
+    const codec = word(0) === EXTENSIBLE ? word(24) : word(0)
+    if (codec !== INTEGER && codec !== FLOAT) return null
+    const sampleBytes = Math.ceil(word(14) / 8)
+    const integerType = sampleBytes === 1 ? 'unsigned' : 'signed'
+    return {
+      sampleRate: chunks['fmt '].view.getUint32(4, littleEndian),
+      channels: word(2),
+      sampleBytes,
+      sampleType: codec === FLOAT ? 'float' : integerType,
+      littleEndian,
+      dataOffset: chunks.data.at,
+      declaredBytes: chunks.data.bytes
+    }
+  }
+}
