@@ -1,0 +1,7 @@
+export { finishRecording, isUnfinished } from './finish'
+export { meterReducer, selectMeter } from './meter-slice'
+export { notify } from './notification'
+export { captureSagas } from './sagas'
+export {
+  cancelConfirmed, captureReducer, captureRequested, pauseTapped, pinTapped, resumeTapped, selectCapture, selectIsCapturing, stopTapped
+} from './slice'

@@ -1,0 +1,64 @@
+import { buffers, eventChannel } from 'redux-saga'
+import { actionChannel, call, getContext, put, select, take } from 'redux-saga/effects'
+import { selectPins } from '@core/pins'
+import { formatClock } from '@formats/clock'
+import { i18n } from '@locales'
+import { pauseTapped, pinTapped, resumeTapped, selectCapture, stopTapped } from './slice'
+
+const ACTIONS = { pin: () => pinTapped({ openNote: false }), pause: pauseTapped, resume: resumeTapped, stop: stopTapped }
+
+function describe (state) {
+  const { phase, recordingId, pausedBy } = selectCapture(state)
+  const pins = selectPins(state, recordingId)
+  const alert = phase === 'paused' && pausedBy !== 'user'
+  const pinsText = pins.length
+    ? i18n.t('capture.notification.pins', { count: pins.length, time: formatClock(pins.at(-1).offsetMs) })
+    : i18n.t('capture.notification.noPins')
+  return {
+    recordingId,
+    alert,
+    channelName: i18n.t('capture.notification.channel'),
+    title: i18n.t(phase === 'paused' ? 'capture.paused' : 'capture.recording'),
+    body: alert ? i18n.t(`capture.pausedBy.${pausedBy}`) : pinsText,
+    actions: ['pin', phase === 'paused' ? 'resume' : 'pause', 'stop'].map(id => ({ id, label: i18n.t(`capture.${id}`) }))
+  }
+}
+
+/** Recording works without notifications, so their failures are dropped. */
+export function * notify (method, ...args) {
+  const { recorderNotification } = yield getContext('device')
+  try {
+    yield call(recorderNotification[method], ...args)
+  } catch {}
+}
+
+export function * showNotification () {
+  yield call(notify, 'show', yield select(describe))
+}
+
+/** Shows the notification again whenever what it says has changed. */
+export function * keepNotificationCurrent () {
+  const changes = yield actionChannel(({ type }) => !type.startsWith('meter/'), buffers.sliding(1))
+  let shown = JSON.stringify(yield select(describe))
+  try {
+    while (yield take(changes)) {
+      const content = JSON.stringify(yield select(describe))
+      if (content !== shown) yield call(showNotification)
+      shown = content
+    }
+  } finally {
+    changes.close()
+  }
+}
+
+export function * followNotificationTaps () {
+  const { recorderNotification } = yield getContext('device')
+  const taps = eventChannel(emit => {
+    recorderNotification.listen(emit)
+    return () => {}
+  }, buffers.expanding())
+  while (true) {
+    const { action, recordingId } = yield take(taps)
+    if (recordingId === (yield select(selectCapture)).recordingId) yield put(ACTIONS[action]())
+  }
+}

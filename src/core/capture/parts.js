@@ -1,0 +1,55 @@
+import { nanoid } from '@reduxjs/toolkit'
+import { call, getContext, put, select } from 'redux-saga/effects'
+import { noticeShown } from '@core/notices'
+import { commit } from '@core/persistence'
+import { MOST_TITLE_LENGTH, audioPath, newRecording, recordingAdded, removeItems, selectRecording } from '@core/recordings'
+import { containers } from '@formats/containers'
+import { numbered } from '@formats/text'
+import { finishRecording } from './finish'
+import { captureChanged } from './slice'
+import { createWriter } from './writer'
+
+/** Stores a new recording, then its file's header, and returns its writer. Throws, leaving nothing, if either fails. */
+export function * openPart (intake, { title, folderId, format, sampleRate, channels }) {
+  const { files } = yield getContext('device')
+  const id = nanoid()
+  const fileUri = audioPath(id, containers[format].extension)
+  const recording = newRecording({ id, title, folderId, fileUri, format, sampleRate, channels, source: 'recorded', status: 'recording' })
+  const writer = createWriter(files, recording, error => intake.events.emit({ type: 'writeFailed', reason: error.message }))
+  yield put(recordingAdded(recording))
+  try {
+    yield call(commit)
+    yield call(writer.open)
+  } catch (error) {
+    yield call(removeItems, [recording])
+    throw error
+  }
+  return writer
+}
+
+/** Returns the finished recording, or null if there was nothing to keep. */
+export function * closePart (writer) {
+  yield call(writer.close)
+  const recording = yield call(finishRecording, writer.recordingId, { durationMs: writer.elapsedMs() })
+  if (recording?.failure) {
+    yield put(noticeShown({ key: `capture.failed.${recording.failure.kind}`, values: recording.failure, failure: true, sticky: true }))
+  }
+  return recording
+}
+
+export function * discardPart (writer) {
+  yield call(writer.close)
+  yield call(removeItems, [yield select(selectRecording, writer.recordingId)])
+}
+
+/** Goes on in a new recording. The old one takes the audio until the new one is ready, so no frame is lost. */
+export function * openNextPart (intake) {
+  const full = intake.writer
+  const recording = yield select(selectRecording, full.recordingId)
+  const number = ++intake.partNumber
+  const title = numbered(recording.title.replace(` (${number - 1})`, ''), number, MOST_TITLE_LENGTH)
+  intake.writer = yield call(openPart, intake, { ...recording, title })
+  yield put(captureChanged({ recordingId: intake.writer.recordingId }))
+  yield call(closePart, full)
+  yield put(noticeShown({ key: 'capture.continued', values: { title } }))
+}

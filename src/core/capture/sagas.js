@@ -1,0 +1,101 @@
+import { call, cancel, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects'
+import { untilRecovered } from '@core/launch'
+import { noteClosed } from '@core/notes'
+import { noticeShown } from '@core/notices'
+import { selectSettings } from '@core/settings'
+import { formatDateTime, i18n } from '@locales'
+import { createIntake } from './intake'
+import { followNotificationTaps, keepNotificationCurrent, notify, showNotification } from './notification'
+import { closePart, discardPart, openPart } from './parts'
+import { cancelConfirmed, captureChanged, captureEnded, captureRequested, pauseTapped, resumeTapped, stopTapped } from './slice'
+import { steer } from './steering'
+import { roomLeft, watchOver } from './watchers'
+
+const TAPS = [pauseTapped, resumeTapped, stopTapped, cancelConfirmed].map(action => action.match)
+
+function * findObstacle () {
+  const { microphone } = yield getContext('device')
+  yield call(untilRecovered)
+  if ((yield call(roomLeft)) < 0) return { obstacle: 'space' }
+  return (yield call(microphone.requestPermission)) === 'granted' ? null : { obstacle: 'permission' }
+}
+
+/** Returns null once audio is flowing, or the obstacle. */
+function * begin (intake, details) {
+  const { speaker } = yield getContext('device')
+  yield call(speaker.release)
+  try {
+    intake.writer = yield call(openPart, intake, details)
+  } catch (error) {
+    return { obstacle: 'storage', reason: error.message }
+  }
+  yield put(captureChanged({ recordingId: intake.writer.recordingId }))
+  // On Android this starts the service that lets the microphone stay open in the background.
+  yield call(showNotification)
+  try {
+    yield call(intake.start)
+  } catch (error) {
+    yield call(discardPart, intake.writer)
+    return { obstacle: 'microphone', reason: error.message }
+  }
+  yield put(captureChanged({ phase: 'recording' }))
+  return null
+}
+
+function * end (intake, { discard, warning, reason }) {
+  yield put(captureChanged({ phase: 'stopping' }))
+  yield put(noteClosed())
+  yield call(intake.stop)
+  if (discard) {
+    yield call(discardPart, intake.writer)
+    return {}
+  }
+  const recording = yield call(closePart, intake.writer)
+  if (warning) {
+    yield put(noticeShown({ key: warning, values: { reason }, failure: true, sticky: true }))
+    const channelName = i18n.t('capture.notification.channel')
+    yield call(notify, 'tell', { channelName, title: i18n.t('capture.stopped.title'), body: i18n.t(warning, { reason }) })
+  } else if (!recording) {
+    yield put(noticeShown({ key: 'capture.nothingRecorded' }))
+  }
+  return { savedId: recording?.id }
+}
+
+/** One recording, from the tap on Record. Returns its outcome. */
+function * record ({ format, folderId = null }) {
+  const { microphone } = yield getContext('device')
+  const { obstacle, abandoned } = yield race({ obstacle: call(findObstacle), abandoned: take([stopTapped.match, cancelConfirmed.match]) })
+  if (obstacle || abandoned) return obstacle ?? {}
+
+  const { sampleRate, channels } = yield select(selectSettings)
+  const intake = createIntake(microphone, { sampleRate, channels })
+  const taps = yield takeEvery(TAPS, intake.events.emit)
+  try {
+    const title = i18n.t('capture.title', { when: formatDateTime(Date.now()) })
+    const failure = yield call(begin, intake, { title, folderId, format, sampleRate, channels })
+    if (failure) return failure
+    const watchers = [yield fork(watchOver, intake), yield fork(keepNotificationCurrent)]
+    const ending = yield call(steer, intake, microphone.callsArriveAsSilence)
+    yield cancel(watchers)
+    return yield call(end, intake, ending)
+  } finally {
+    yield cancel(taps)
+    yield call(intake.release)
+    yield call(notify, 'hide')
+  }
+}
+
+function * recordOnRequest () {
+  while (true) {
+    const { payload } = yield take(captureRequested.match)
+    let outcome
+    try {
+      outcome = yield call(record, payload)
+    } catch (error) {
+      outcome = { obstacle: 'microphone', reason: error.message }
+    }
+    yield put(captureEnded(outcome))
+  }
+}
+
+export const captureSagas = [recordOnRequest, followNotificationTaps]

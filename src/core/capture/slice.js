@@ -1,0 +1,41 @@
+import { createAction, createSlice } from '@reduxjs/toolkit'
+
+export const pauseTapped = createAction('capture/pauseTapped')
+export const resumeTapped = createAction('capture/resumeTapped')
+export const stopTapped = createAction('capture/stopTapped')
+export const cancelConfirmed = createAction('capture/cancelConfirmed')
+
+/** `{ openNote }`: false from the notification. */
+export const pinTapped = createAction('capture/pinTapped')
+
+const idle = {
+  // idle → starting → recording ⇄ paused → stopping → idle
+  phase: 'idle',
+  recordingId: null,
+  // 'user', 'interruption', or 'call', which ends by itself
+  pausedBy: null,
+  // Only exact zeros are arriving.
+  silent: false,
+  // Known once under two hours.
+  minutesLeft: null,
+  // How the last one ended: `{ savedId }`, `{ obstacle: 'permission' | 'space' | 'microphone' | 'storage', reason }`, or neither.
+  outcome: {}
+}
+
+const slice = createSlice({
+  name: 'capture',
+  initialState: idle,
+  reducers: {
+    /** `{ format, folderId }`. Ignored while a recording runs. */
+    captureRequested: state => state.phase === 'idle' ? { ...idle, phase: 'starting' } : state,
+    captureChanged: (state, { payload }) => { Object.assign(state, payload) },
+    captureEnded: (_, { payload: outcome }) => ({ ...idle, outcome })
+  }
+})
+
+export const { captureRequested, captureChanged, captureEnded } = slice.actions
+export const captureReducer = slice.reducer
+
+export const selectCapture = state => state.capture
+export const selectIsCapturing = state => state.capture.phase !== 'idle'
+export const isListening = ({ phase, pausedBy }) => phase === 'recording' || pausedBy === 'call'

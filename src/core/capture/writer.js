@@ -1,0 +1,96 @@
+import { peaksPath } from '@core/recordings'
+import { containers } from '@formats/containers'
+import { framesToMs, joinBytes, swapBytes } from '@formats/pcm'
+import { createPeakMeter } from '@formats/peaks'
+
+const WRITES_A_SECOND = 5
+const RECENT_PEAKS = 300
+
+/**
+ * Appends microphone audio straight into a recording's final file, one write at a time, and its peaks into theirs.
+ * Audio that could not be written is kept for the next attempt, and `onFailure` hears why.
+ */
+export function createWriter (files, recording, onFailure) {
+  const { fileUri, sampleRate, channels } = recording
+  const container = containers[recording.format]
+  const headerFor = dataBytes => container.header({ sampleRate, channels, dataBytes })
+  const headerBytes = headerFor(0).length
+  const bytesASecond = sampleRate * channels * 2
+
+  const unwritten = []
+  const unwrittenPeaks = []
+  const recentPeaks = []
+  const count = { taken: 0, queued: 0, written: 0, declared: 0, peaks: 0 }
+  let queue = Promise.resolve()
+
+  const meter = createPeakMeter(recording, peak => {
+    count.peaks++
+    unwrittenPeaks.push(peak)
+    if (recentPeaks.push(peak) > RECENT_PEAKS) recentPeaks.shift()
+  })
+
+  async function writeAudio () {
+    const pieces = unwritten.length
+    if (pieces === 0) return
+    const bytes = joinBytes(unwritten)
+    const length = bytes.length
+    await files.write(fileUri, container.littleEndian ? bytes : swapBytes(bytes), headerBytes + count.written)
+    unwritten.splice(0, pieces)
+    count.written += length
+  }
+
+  async function writeHeader () {
+    // iOS can report success for a write that failed.
+    if (await files.size(fileUri) < headerBytes + count.written) throw new Error('The audio was not written whole')
+    await files.write(fileUri, headerFor(count.written), 0)
+    count.declared = count.written
+  }
+
+  async function writePeaks () {
+    const length = unwrittenPeaks.length
+    if (length === 0) return
+    await files.write(peaksPath(recording.id), Uint8Array.from(unwrittenPeaks), count.peaks - length)
+    unwrittenPeaks.splice(0, length)
+  }
+
+  function enqueueWrite (withHeader) {
+    count.queued = count.taken
+    queue = queue.then(async () => {
+      await writeAudio()
+      if (!withHeader && count.written - count.declared < bytesASecond) return
+      await writeHeader()
+      // Peaks can be worked out again from the audio, so losing them is no reason to stop.
+      await writePeaks().catch(() => {})
+    }).catch(onFailure)
+    return queue
+  }
+
+  const elapsedMs = () => framesToMs(count.taken / (channels * 2), sampleRate)
+
+  return {
+    recordingId: recording.id,
+    elapsedMs,
+    fileBytes: () => headerBytes + count.taken,
+    reading: level => ({ elapsedMs: elapsedMs(), level, peaks: [...recentPeaks], firstPeak: count.peaks - recentPeaks.length }),
+
+    open: () => files.write(fileUri, headerFor(0), 0),
+
+    /** Takes little-endian 16-bit frames, and returns their level. */
+    append (bytes) {
+      unwritten.push(bytes)
+      count.taken += bytes.length
+      const level = meter.add(new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2))
+      if (count.taken - count.queued >= bytesASecond / WRITES_A_SECOND) enqueueWrite(false)
+      return level
+    },
+
+    /** Leaves a playable file with everything appended so far. */
+    flush: () => enqueueWrite(true),
+
+    async close () {
+      meter.end()
+      await enqueueWrite(true)
+      await files.close(peaksPath(recording.id)).catch(() => {})
+    }
+  }
+}

@@ -1,0 +1,2 @@
+export const foldersReducer = (state = { byId: {} }) => state
+export const foldersSagas = []

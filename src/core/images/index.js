@@ -1,0 +1,2 @@
+export const imagesReducer = (state = {}) => state
+export const imagesSagas = []

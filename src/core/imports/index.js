@@ -1,0 +1,2 @@
+export const importsReducer = (state = {}) => state
+export const importsSagas = []

@@ -1,0 +1,1 @@
+export { launchEnded, launchReducer, launchRetried, recoveryEnded, selectLaunch, untilRecovered } from './slice'

@@ -1,0 +1,46 @@
+import { call, put, select } from 'redux-saga/effects'
+import { commit } from '@core/persistence'
+import { offsetWithin, pinChanged, removeDrawing, selectPin, storeDrawing } from '@core/pins'
+import { inTurn, selectRecording } from '@core/recordings'
+import { lengthOf } from '@formats/text'
+import { selectDraft } from './selectors'
+import { MOST_NOTE_LENGTH, draftSettled } from './slice'
+
+// The new drawing first, then the pin that points to it, then the old drawing goes: the note is wholly old or wholly new.
+function * writeNote (pin, draft) {
+  const { recordingId, id } = pin
+  let drawingUri = pin.drawingUri
+  if (draft.strokes) drawingUri = draft.strokes.length ? yield call(storeDrawing, recordingId, draft.strokes) : null
+
+  const recording = yield select(selectRecording, recordingId)
+  const before = yield select(selectPin, recordingId, id)
+  if (!before) return
+  const offsetMs = offsetWithin(recording, draft.offsetMs ?? before.offsetMs)
+  yield put(pinChanged({ recordingId, id, text: draft.text ?? pin.text, drawingUri, offsetMs, updatedAt: Date.now() }))
+  try {
+    yield call(commit)
+  } catch (error) {
+    yield put(pinChanged(before))
+    throw error
+  }
+  yield put(draftSettled(draft))
+  if (pin.drawingUri && pin.drawingUri !== drawingUri) yield call(removeDrawing, recordingId, pin.drawingUri)
+}
+
+function * saveInTurn (recordingId, pinId) {
+  // Typing can go on during a save, so it repeats until the draft is all in.
+  while (true) {
+    const draft = yield select(selectDraft, pinId)
+    const pin = yield select(selectPin, recordingId, pinId)
+    if (!draft || !pin) return null
+    if (lengthOf(draft.text ?? '') > MOST_NOTE_LENGTH) return { key: 'notes.tooLong', values: { most: MOST_NOTE_LENGTH } }
+    try {
+      yield call(writeNote, pin, draft)
+    } catch (error) {
+      return { key: 'notes.saveFailed', values: { reason: error.message } }
+    }
+  }
+}
+
+/** Turns a pin's draft into its note. Returns null, or `{ key, values }` for why it is still a draft. */
+export const saveDraft = ({ recordingId, pinId }) => inTurn(recordingId, saveInTurn, recordingId, pinId)

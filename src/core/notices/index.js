@@ -1,0 +1,2 @@
+export { noticesSagas } from './sagas'
+export { noticeDismissed, noticeShown, noticesReducer, selectNotice } from './slice'

@@ -1,0 +1,51 @@
+// SQLite takes at most 999 variables in a statement on older Android.
+const KEYS_A_CALL = 900
+
+const inBatches = keys => Array.from(
+  { length: Math.ceil(keys.length / KEYS_A_CALL) },
+  (_, index) => keys.slice(index * KEYS_A_CALL, (index + 1) * KEYS_A_CALL)
+)
+
+/** One AsyncStorage database. A change is staged first, and stays staged until it has been written. */
+export function openDatabase (storage) {
+  const staged = new Map()
+  let changeCount = 0
+
+  async function readBatch (keys) {
+    try {
+      return await storage.getMany(keys)
+    } catch {
+      // One value that cannot be read must not cost its neighbours.
+      return Object.fromEntries(await Promise.all(keys.map(async key => [key, await storage.getItem(key).catch(() => null)])))
+    }
+  }
+
+  async function settle (wanted, apply) {
+    const changes = [...staged].filter(([, text]) => wanted(text))
+    if (changes.length === 0) return
+    await apply(changes)
+    for (const [key, text] of changes) if (staged.get(key) === text) staged.delete(key)
+  }
+
+  return {
+    keys: () => storage.getAllKeys(),
+
+    /** Gives each key's text, or null where it is missing or unreadable. */
+    read: async keys => Object.assign({}, ...await Promise.all(inBatches(keys).map(readBatch))),
+
+    /** Null stages a removal. */
+    stage (key, text) {
+      staged.set(key, text)
+      changeCount++
+    },
+
+    changeCount: () => changeCount,
+
+    /** One transaction: all of it or none. */
+    writeStaged: () => settle(text => text !== null, changes => storage.setMany(Object.fromEntries(changes))),
+
+    removeStaged: () => settle(text => text === null, async changes => {
+      for (const keys of inBatches(changes.map(([key]) => key))) await storage.removeMany(keys)
+    })
+  }
+}

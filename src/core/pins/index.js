@@ -1,0 +1,5 @@
+export { readStrokes, removeDrawing, storeDrawing } from './drawings'
+export { loadAllPins, loadPins } from './loading'
+export { offsetWithin, pinsSagas, placePin } from './sagas'
+export { selectPin, selectPinCount, selectPins, selectPinsByRecording, selectPinsLoaded } from './selectors'
+export { pinChanged, pinDeleteRequested, pinRemoved, pinsClamped, pinsReducer, pinsWanted } from './slice'

@@ -1,0 +1,41 @@
+import { nanoid } from '@reduxjs/toolkit'
+import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+import { noticeShown } from '@core/notices'
+import { tryCommit } from '@core/persistence'
+import { inTurn, isLive, selectRecording } from '@core/recordings'
+import { clamp } from '@formats/clock'
+import { loadPins } from './loading'
+import { selectPin, selectPins } from './selectors'
+import { pinAdded, pinDeleteRequested, pinRemoved, pinsWanted } from './slice'
+
+/** A recording that is still running has no end yet; its pins are clamped when it is finished. */
+export const offsetWithin = (recording, offsetMs) => clamp(Math.round(offsetMs), 0, isLive(recording) ? Infinity : recording.durationMs)
+
+/** Stores an empty pin, confirms it with a vibration, and returns it. */
+export function * placePin (recordingId, offsetMs) {
+  const { haptics } = yield getContext('device')
+  yield call(loadPins, [recordingId])
+  const recording = yield select(selectRecording, recordingId)
+  if (!recording) return null
+  // Later than every other pin, so that pins at one offset keep their order whatever the clock does.
+  const createdAt = (yield select(selectPins, recordingId)).reduce((latest, pin) => Math.max(latest, pin.createdAt + 1), Date.now())
+  const pin = {
+    id: nanoid(), recordingId, offsetMs: offsetWithin(recording, offsetMs), text: '', drawingUri: null, createdAt, updatedAt: createdAt
+  }
+  yield put(pinAdded(pin))
+  if (yield call(tryCommit)) yield call(haptics.confirmPin)
+  return pin
+}
+
+// The drawing stays until the next launch, so that Undo brings it back too.
+function * deletePin ({ recordingId, id }) {
+  const pin = yield select(selectPin, recordingId, id)
+  if (!pin) return
+  yield put(pinRemoved(pin))
+  yield put(noticeShown({ key: 'pins.deleted', action: { labelKey: 'common.undo', dispatch: pinAdded(pin) } }))
+}
+
+export const pinsSagas = [
+  function * () { yield takeEvery(pinsWanted.match, ({ payload }) => loadPins([payload])) },
+  function * () { yield takeEvery(pinDeleteRequested.match, ({ payload }) => inTurn(payload.recordingId, deletePin, payload)) }
+]

@@ -1,0 +1,12 @@
+const NONE = []
+
+export const selectPinsByRecording = state => state.pins.byRecording
+export const selectPinsLoaded = (state, recordingId) => recordingId in state.pins.byRecording
+
+/** Sorted by offset, then by when they were placed. */
+export const selectPins = (state, recordingId) => state.pins.byRecording[recordingId] ?? NONE
+
+export const selectPin = (state, recordingId, id) => selectPins(state, recordingId).find(pin => pin.id === id)
+
+export const selectPinCount = (state, recordingId) =>
+  state.pins.byRecording[recordingId]?.length ?? state.pins.counts[recordingId] ?? 0

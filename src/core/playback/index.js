@@ -1,0 +1,3 @@
+export const playbackReducer = (state = {}) => state
+export const playbackSagas = []
+export const playheadReducer = (state = {}) => state

@@ -1,0 +1,42 @@
+import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+import { noticeShown } from '@core/notices'
+import { commit } from '@core/persistence'
+import { extrasFolder, isLive } from './model'
+import { deleteRequested, deletionsFinished, itemsRemoved, selectDeletions, selectRecordingsById } from './slice'
+import { inTurn } from './turns'
+
+function * removeFiles ({ id, fileUri }) {
+  const { files } = yield getContext('device')
+  yield call(files.remove, fileUri)
+  yield call(files.remove, extrasFolder(id))
+}
+
+/** Carries out deletions, once they are stored. Those that fail are left for the next launch. */
+export function * finishDeletions (ids) {
+  const vault = yield getContext('vault')
+  const deletions = yield select(selectDeletions)
+  const withFiles = ids.map(id => deletions[id]).filter(deletion => deletion?.fileUri)
+  try {
+    yield call(commit)
+    for (const deletion of withFiles) yield call(inTurn, deletion.id, removeFiles, deletion)
+    if (withFiles.length) yield call(vault.notes.stageRemovalOfAll, ids)
+    yield call(commit)
+    yield put(deletionsFinished(ids))
+  } catch (error) {
+    yield put(noticeShown({ key: 'storage.deleteFailed', values: { reason: error.message }, failure: true }))
+  }
+}
+
+export function * removeItems (recordings, folderIds = []) {
+  yield put(itemsRemoved({ recordings, folderIds }))
+  yield call(finishDeletions, [...recordings.map(({ id }) => id), ...folderIds])
+}
+
+function * deleteUnlessLive ({ payload: { recordingIds = [], folderIds = [] } }) {
+  const byId = yield select(selectRecordingsById)
+  const recordings = recordingIds.map(id => byId[id]).filter(Boolean)
+  if (recordings.some(isLive)) yield put(noticeShown({ key: 'storage.deleteRefused', failure: true }))
+  else yield call(removeItems, recordings, folderIds)
+}
+
+export const recordingsSagas = [function * () { yield takeEvery(deleteRequested.match, deleteUnlessLive) }]

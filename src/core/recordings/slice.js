@@ -1,0 +1,44 @@
+import { createAction, createSlice } from '@reduxjs/toolkit'
+import { libraryLoaded } from '@core/persistence'
+
+/** `{ recordingIds, folderIds }`. Refused as a whole if one of them is being recorded. */
+export const deleteRequested = createAction('recordings/deleteRequested')
+
+const slice = createSlice({
+  name: 'recordings',
+  // A deletion is the stored promise to remove an item's files; it outlives a restart.
+  initialState: { byId: {}, deletions: {} },
+  reducers: {
+    recordingAdded (state, { payload: recording }) {
+      state.byId[recording.id] = recording
+    },
+    /** `{ id, ...fields }` */
+    recordingChanged: {
+      prepare: changes => ({ payload: { ...changes, updatedAt: Date.now() } }),
+      reducer (state, { payload }) {
+        if (state.byId[payload.id]) Object.assign(state.byId[payload.id], payload)
+      }
+    },
+    /** `{ recordings, folderIds }`. Every domain drops what it holds of them in this one step. */
+    itemsRemoved (state, { payload: { recordings, folderIds } }) {
+      for (const { id, fileUri } of recordings) {
+        delete state.byId[id]
+        state.deletions[id] = { id, fileUri }
+      }
+      for (const id of folderIds) state.deletions[id] = { id, fileUri: null }
+    },
+    deletionsFinished (state, { payload: ids }) {
+      for (const id of ids) delete state.deletions[id]
+    }
+  },
+  extraReducers: builder => builder.addCase(libraryLoaded, (_, { payload: { records } }) => ({
+    byId: records.recording, deletions: records.deletion
+  }))
+})
+
+export const { recordingAdded, recordingChanged, itemsRemoved, deletionsFinished } = slice.actions
+export const recordingsReducer = slice.reducer
+
+export const selectRecordingsById = state => state.recordings.byId
+export const selectRecording = (state, id) => state.recordings.byId[id]
+export const selectDeletions = state => state.recordings.deletions

@@ -1,0 +1,2 @@
+export const searchReducer = (state = {}) => state
+export const searchSagas = []

@@ -1,0 +1,2 @@
+export { settingsSagas } from './sagas'
+export { SETTING_CHOICES, selectSettings, settingsChanged, settingsReducer } from './slice'

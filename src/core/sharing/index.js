@@ -1,0 +1,2 @@
+export const sharingReducer = (state = {}) => state
+export const sharingSagas = []

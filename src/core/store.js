@@ -1,0 +1,74 @@
+import { configureStore } from '@reduxjs/toolkit'
+import createSagaMiddleware from 'redux-saga'
+import { call, fork, put } from 'redux-saga/effects'
+import { captureReducer, captureSagas, meterReducer } from './capture'
+import { foldersReducer, foldersSagas } from './folders'
+import { imagesReducer, imagesSagas } from './images'
+import { importsReducer, importsSagas } from './imports'
+import { launchReducer } from './launch'
+import { notesReducer, notesSagas } from './notes'
+import { noticeShown, noticesReducer, noticesSagas } from './notices'
+import { createVault, persistenceSagas } from './persistence'
+import { pinsReducer, pinsSagas } from './pins'
+import { playbackReducer, playbackSagas, playheadReducer } from './playback'
+import { recordingsReducer, recordingsSagas } from './recordings'
+import { launch } from './recovery'
+import { searchReducer, searchSagas } from './search'
+import { settingsReducer, settingsSagas } from './settings'
+import { sharingReducer, sharingSagas } from './sharing'
+import { uploadsReducer, uploadsSagas } from './uploads'
+import { waveformsReducer, waveformsSagas } from './waveforms'
+
+const reducer = {
+  capture: captureReducer,
+  folders: foldersReducer,
+  images: imagesReducer,
+  imports: importsReducer,
+  launch: launchReducer,
+  meter: meterReducer,
+  notes: notesReducer,
+  notices: noticesReducer,
+  pins: pinsReducer,
+  playback: playbackReducer,
+  playhead: playheadReducer,
+  recordings: recordingsReducer,
+  search: searchReducer,
+  settings: settingsReducer,
+  sharing: sharingReducer,
+  uploads: uploadsReducer,
+  waveforms: waveformsReducer
+}
+
+const watchers = [
+  captureSagas, foldersSagas, imagesSagas, importsSagas, notesSagas, noticesSagas, persistenceSagas, pinsSagas, playbackSagas,
+  recordingsSagas, searchSagas, settingsSagas, sharingSagas, uploadsSagas, waveformsSagas
+].flat()
+
+const MOST_RESTARTS = 20
+
+// A fault in one feature is shown and that feature restarts. It never takes a running recording down with it.
+function * supervise (saga, attempts) {
+  while (attempts-- > 0) {
+    try {
+      return yield call(saga)
+    } catch (error) {
+      console.error(error)
+      yield put(noticeShown({ key: 'common.unexpected', values: { reason: error.message }, failure: true }))
+    }
+  }
+}
+
+function * everything () {
+  for (const watcher of watchers) yield fork(supervise, watcher, MOST_RESTARTS)
+  yield fork(supervise, launch, 1)
+}
+
+/** Starts the store and every saga on `device`. An entry file calls this once per process. */
+export function startApp (device) {
+  const vault = createVault(device.storage)
+  const sagas = createSagaMiddleware({ context: { device, vault, turns: new Map() } })
+  // The vault stands nearer the reducers, so a saga that hears an action finds its changes already staged.
+  const store = configureStore({ reducer, middleware: () => [sagas, vault.middleware], devTools: false })
+  const task = sagas.run(everything)
+  return { store, task }
+}

@@ -1,0 +1,2 @@
+export const uploadsReducer = (state = { jobs: {}, removals: {} }) => state
+export const uploadsSagas = []

@@ -1,0 +1,2 @@
+export const waveformsReducer = (state = {}) => state
+export const waveformsSagas = []

@@ -1,0 +1,125 @@
+export const en = {
+  title: 'Recording {{when}}',
+  record: 'Record',
+  pin: 'Pin',
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  starting: 'Starting',
+  recording: 'Recording',
+  paused: 'Paused',
+  stopping: 'Saving',
+  level: 'Input level',
+  hint: 'Tap Pin when you hear something worth coming back to.',
+  timeLeft: 'Storage is running low: about {{minutes}} min left.',
+  silent: 'The microphone is sending only silence. Check that it is not muted.',
+  continued: 'The file was full. Recording goes on in “{{title}}”.',
+  nothingRecorded: 'Nothing was recorded.',
+  resumeFailed: 'The microphone is not free yet: {{reason}}',
+  prompt: {
+    title: 'Record as',
+    remember: 'Remember this choice',
+    wav: 'Opens everywhere',
+    aiff: 'For Mac audio tools',
+    caf: 'Apple’s Core Audio format'
+  },
+  pausedBy: {
+    interruption: 'Recording was interrupted. Everything so far is saved. Resume when you are ready.',
+    call: 'A call or another app has the microphone. Recording goes on when sound returns.'
+  },
+  discard: {
+    title: 'Discard this recording?',
+    detail: 'Its audio and pins will be deleted. This cannot be undone.',
+    keep: 'Keep recording',
+    confirm: 'Discard'
+  },
+  obstacle: {
+    permission: {
+      title: 'The microphone is off for this app',
+      detail: 'Allow the microphone in system settings, then tap Record again.',
+      browser: 'Allow the microphone for this site, from the icon beside the address, then tap Record again.',
+      open: 'Open system settings'
+    },
+    space: { title: 'Not enough storage', detail: 'Recording needs at least 50 MB free. Delete something, then tap Record again.' },
+    microphone: { title: 'The microphone did not start', detail: 'Another app may be using it. {{reason}}' },
+    storage: { title: 'The recording could not be stored', detail: 'Check your free space, then tap Record again. {{reason}}' }
+  },
+  stopped: {
+    title: 'Recording stopped',
+    spaceLow: 'Less than 50 MB is free, so recording stopped. Everything so far is saved.',
+    writeFailed: 'Audio could not be written, so recording stopped. What was written is saved. {{reason}}'
+  },
+  failed: {
+    header: 'The saved file does not match the chosen format ({{reason}}). Its audio and pins are kept.',
+    storage: 'The file could not be finished: {{reason}}. Its audio and pins are kept, and the next launch tries again.'
+  },
+  notification: {
+    channel: 'Recording',
+    noPins: 'No pins yet',
+    pins_one: '{{count}} pin, at {{time}}',
+    pins_other: '{{count}} pins, the last at {{time}}'
+  }
+}
+
+export const ja = {
+  title: '録音 {{when}}',
+  record: '録音',
+  pin: 'ピン',
+  pause: '一時停止',
+  resume: '再開',
+  stop: '停止',
+  starting: '準備中',
+  recording: '録音中',
+  paused: '一時停止中',
+  stopping: '保存中',
+  level: '入力レベル',
+  hint: 'あとで聞き返したいところで「ピン」をタップしてください。',
+  timeLeft: '空き容量が少なくなっています。残り約{{minutes}}分です。',
+  silent: 'マイクから音が届いていません。ミュートになっていないか確認してください。',
+  continued: 'ファイルが上限に達したため、「{{title}}」に続けて録音しています。',
+  nothingRecorded: '何も録音されませんでした。',
+  resumeFailed: 'マイクをまだ使用できません: {{reason}}',
+  prompt: {
+    title: '録音形式',
+    remember: 'この選択を記憶する',
+    wav: 'どこでも開ける形式',
+    aiff: 'Mac の音声ツール向け',
+    caf: 'Apple の Core Audio 形式'
+  },
+  pausedBy: {
+    interruption: '録音が中断されました。ここまでは保存されています。準備ができたら再開してください。',
+    call: '通話または他のアプリがマイクを使用中です。音が戻ると録音を続けます。'
+  },
+  discard: {
+    title: 'この録音を破棄しますか？',
+    detail: '音声とピンが削除されます。この操作は取り消せません。',
+    keep: '録音を続ける',
+    confirm: '破棄'
+  },
+  obstacle: {
+    permission: {
+      title: 'マイクの使用が許可されていません',
+      detail: 'システム設定でマイクを許可してから、もう一度「録音」をタップしてください。',
+      browser: 'アドレス横のアイコンからこのサイトのマイクを許可し、もう一度「録音」をタップしてください。',
+      open: 'システム設定を開く'
+    },
+    space: { title: '空き容量が足りません', detail: '録音には 50 MB 以上の空きが必要です。不要なデータを削除してからやり直してください。' },
+    microphone: { title: 'マイクを開始できませんでした', detail: '他のアプリが使用している可能性があります。{{reason}}' },
+    storage: { title: '録音を保存できませんでした', detail: '空き容量を確認してから、もう一度「録音」をタップしてください。{{reason}}' }
+  },
+  stopped: {
+    title: '録音を停止しました',
+    spaceLow: '空き容量が 50 MB を下回ったため、録音を停止しました。ここまでは保存されています。',
+    writeFailed: '音声を書き込めなかったため、録音を停止しました。書き込めた分は保存されています。{{reason}}'
+  },
+  failed: {
+    header: '保存したファイルが選択した形式と一致しません（{{reason}}）。音声とピンは残しています。',
+    storage: 'ファイルを仕上げられませんでした: {{reason}}。音声とピンは残しており、次回の起動時に再試行します。'
+  },
+  notification: {
+    channel: '録音',
+    noPins: 'ピンはまだありません',
+    pins_one: 'ピン {{count}}件（{{time}}）',
+    pins_other: 'ピン {{count}}件（最後は {{time}}）'
+  }
+}

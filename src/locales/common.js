@@ -1,0 +1,41 @@
+export const en = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  more: 'More',
+  move: 'Move',
+  rename: 'Rename',
+  retry: 'Retry',
+  save: 'Save',
+  title: 'Title',
+  undo: 'Undo',
+  unexpected: 'Something went wrong: {{reason}}',
+  name: {
+    blank: 'Type a name.',
+    tooLong: 'Use {{most}} characters or fewer.',
+    taken: 'A folder here already has that name.'
+  }
+}
+
+export const ja = {
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  delete: '削除',
+  dismiss: '通知を閉じる',
+  more: 'その他',
+  move: '移動',
+  rename: '名前を変更',
+  retry: '再試行',
+  save: '保存',
+  title: 'タイトル',
+  undo: '元に戻す',
+  unexpected: '問題が発生しました: {{reason}}',
+  name: {
+    blank: '名前を入力してください。',
+    tooLong: '{{most}}文字以内で入力してください。',
+    taken: '同じ名前のフォルダがすでにあります。'
+  }
+}

@@ -1,0 +1,7 @@
+export const en = {
+  deleted: 'Pin deleted'
+}
+
+export const ja = {
+  deleted: 'ピンを削除しました'
+}
