@@ -1,0 +1,60 @@
+/* global self */
+import { blobAt, folderAt, handleAt, splitPath } from './opfs'
+
+// Only a worker can hold a sync access handle, whose writes survive the browser being killed.
+const openHandles = new Map()
+
+const whenMissing = value => error => {
+  if (error.name === 'NotFoundError') return value
+  throw error
+}
+
+function close (path) {
+  const handle = openHandles.get(path)
+  openHandles.delete(path)
+  try {
+    handle?.flush()
+  } finally {
+    handle?.close()
+  }
+}
+
+const operations = {
+  close,
+
+  async write (path, bytes, at) {
+    if (!openHandles.has(path)) openHandles.set(path, await (await handleAt(path, { create: true })).createSyncAccessHandle())
+    if (openHandles.get(path).write(bytes, { at }) !== bytes.length) throw new Error('The file was not written whole')
+  },
+
+  read: async (path, at, length) => new Uint8Array(await (await blobAt(path)).slice(at, at + length).arrayBuffer()),
+
+  size: path => openHandles.get(path)?.getSize() ?? blobAt(path).then(blob => blob.size, whenMissing(null)),
+
+  list: path => folderAt(path).then(folder => Array.fromAsync(folder.keys()), whenMissing([])),
+
+  async remove (path) {
+    for (const open of openHandles.keys()) if (open === path || open.startsWith(`${path}/`)) close(open)
+    const [folder, name] = splitPath(path)
+    await folderAt(folder).then(parent => parent.removeEntry(name, { recursive: true })).catch(whenMissing())
+  },
+
+  async move (from, to) {
+    close(from)
+    const [folder, name] = splitPath(to)
+    await (await handleAt(from)).move(await folderAt(folder, { create: true }), name)
+  }
+}
+
+// Calls on one path run in order. Other paths do not wait, so nothing holds up a recording's audio.
+const queues = new Map()
+
+self.onmessage = ({ data: { id, operation, args } }) => {
+  const [path] = args
+  const turn = Promise.resolve(queues.get(path))
+    .then(() => operations[operation](...args))
+    .then(result => self.postMessage({ id, result }, result?.buffer ? [result.buffer] : []))
+    .catch(({ message }) => self.postMessage({ id, message }))
+    .then(() => queues.get(path) === turn && queues.delete(path))
+  queues.set(path, turn)
+}

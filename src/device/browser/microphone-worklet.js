@@ -1,0 +1,32 @@
+/* global AudioWorkletProcessor, registerProcessor */
+
+// About 11 ms: a pin's offset is at most this far behind the sound.
+const FRAMES_A_BUFFER = 512
+
+registerProcessor('pcm-tap', class extends AudioWorkletProcessor {
+  constructor ({ processorOptions: { channels } }) {
+    super()
+    this.samples = new Int16Array(FRAMES_A_BUFFER * channels)
+    this.filled = 0
+    this.port.onmessage = () => {
+      this.send()
+      this.ended = true
+      this.port.postMessage(null)
+    }
+  }
+
+  send () {
+    const { buffer } = this.samples.slice(0, this.filled)
+    if (this.filled) this.port.postMessage(buffer, [buffer])
+    this.filled = 0
+  }
+
+  process ([channels]) {
+    if (this.ended) return false
+    for (let frame = 0; frame < channels[0]?.length; frame++) {
+      for (const channel of channels) this.samples[this.filled++] = Math.max(-32768, Math.min(32767, Math.round(channel[frame] * 32768)))
+      if (this.filled === this.samples.length) this.send()
+    }
+    return true
+  }
+})

@@ -1,0 +1,36 @@
+import * as clipboard from './clipboard'
+import * as files from './files'
+import * as haptics from './haptics'
+import * as incoming from './incoming'
+import * as mediaStore from './media-store'
+import * as microphone from './microphone'
+import * as network from './network'
+import * as photos from './photos'
+import * as probe from './probe'
+import * as recorderNotification from './recorder-notification'
+import * as secrets from './secrets'
+import * as share from './share'
+import * as sketch from './sketch'
+import * as speaker from './speaker'
+import * as storage from './storage'
+import * as system from './system'
+
+/** Everything the sagas know of the outside world. Where `x.web.js` stands beside `x.js`, both have one interface. */
+export const device = {
+  clipboard,
+  files,
+  haptics,
+  incoming,
+  mediaStore,
+  microphone,
+  network,
+  photos,
+  probe,
+  recorderNotification,
+  secrets,
+  share,
+  sketch,
+  speaker,
+  storage,
+  system
+}

@@ -1,0 +1,2 @@
+export async function release () {}
+export const Host = () => null
