@@ -1,0 +1,5 @@
+/** React Native scales text with the system's text size by itself. */
+export const scalable = points => points
+
+/** Families that follow the app's own, for the letters it lacks. A phone falls back to its system font by itself. */
+export const withFallback = family => family

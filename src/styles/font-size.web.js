@@ -1,0 +1,3 @@
+export const scalable = points => `${points / 16}rem`
+
+export const withFallback = (family, generic) => `${family}, ${generic}`

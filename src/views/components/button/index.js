@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native'
+import { Icon } from '@components/icon'
+import { Text } from '@components/text'
+import { Touchable } from '@components/touchable'
+import { colors, radius, size, space } from '@styles'
+
+const INK = { filled: 'onDark', outlined: 'text', text: 'accentText' }
+
+/** `kind` is 'filled', 'outlined' or 'text'. */
+export function Button ({ label, icon, kind = 'text', color = INK[kind], style, ...props }) {
+  return (
+    <Touchable label={label} style={[styles.button, styles[kind], style]} {...props}>
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant='label' color={color} style={styles.label}>{label}</Text>
+    </Touchable>
+  )
+}
+
+export function IconButton ({ icon, color, iconSize, style, ...props }) {
+  return (
+    <Touchable style={[styles.iconButton, style]} {...props}>
+      <Icon name={icon} color={color} size={iconSize} />
+    </Touchable>
+  )
+}
+
+const target = { minWidth: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' }
+
+const styles = StyleSheet.create({
+  button: { ...target, flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, borderRadius: radius.round },
+  filled: { backgroundColor: colors.accentText },
+  outlined: { borderWidth: size.hairline, borderColor: colors.outline },
+  text: { paddingHorizontal: space.m },
+  label: { flexShrink: 1, textAlign: 'center' },
+  iconButton: target
+})

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native'
+import { Text } from '@components/text'
+import { colors, size, space } from '@styles'
+
+/** A section's name in small tracked capitals over a hairline. `children` sit at the end of its line. */
+export function Heading ({ label, children }) {
+  return (
+    <View style={styles.heading}>
+      <Text variant='heading' color='muted' role='heading' style={styles.label}>{label}</Text>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.l, borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  label: { flex: 1, paddingVertical: space.s }
+})

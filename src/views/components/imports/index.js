@@ -1,0 +1,2 @@
+export const ImportButton = () => null
+export const ImportStatus = () => null

@@ -1,0 +1,32 @@
+import { Pressable, StyleSheet } from 'react-native'
+import { opacity } from '@styles'
+import { isSecondTap, swallowSecondTap } from './double-tap'
+
+/**
+ * Anything that can be tapped, with pressed and disabled looks. `label` is its accessible name where its text is not.
+ * `once` makes a double tap count as one. Inside a SwipeRow, pass gesture-handler's Pressable as `as`.
+ */
+export function Touchable ({ as: Component = Pressable, label, role = 'button', once, disabled, onPress, style, ...props }) {
+  function handlePress (event) {
+    if (isSecondTap(event)) return
+    if (once) swallowSecondTap(event)
+    onPress()
+  }
+
+  return (
+    <Component
+      role={role}
+      aria-label={label}
+      aria-disabled={disabled}
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled }
+})

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from '@components/button'
+import { Snackbar } from '@components/snackbar'
+import { Text } from '@components/text'
+import { colors, size, space } from '@styles'
+import { useBackKey } from '@views/hooks/use-back-key'
+
+/**
+ * A screen inside the safe area. `title` is text or an element, `actions` end the top bar, and `onBack` adds Back.
+ * The snackbar and `floating` lie over the foot of the content; `footer` is below them, and never covered.
+ */
+export function Page ({ title, actions, onBack, floating, footer, children }) {
+  const { t } = useTranslation()
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  useBackKey(() => onBack ? onBack() : false)
+
+  return (
+    <View style={[styles.page, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
+      <View style={styles.bar}>
+        {onBack && <IconButton icon='arrow-back' label={t('common.back')} onPress={onBack} />}
+        <View style={[styles.title, !onBack && styles.titleAlone]}>
+          {typeof title === 'string' ? <Text variant='title' role='heading' numberOfLines={1}>{title}</Text> : title}
+        </View>
+        {actions}
+      </View>
+      <View style={styles.content}>
+        {children}
+        <View pointerEvents='box-none' style={styles.over}>
+          <Snackbar />
+          {floating}
+        </View>
+      </View>
+      {footer}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  bar: {
+    minHeight: size.bar, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderBottomWidth: size.hairline, borderColor: colors.hairline
+  },
+  title: { flex: 1, paddingHorizontal: space.xs },
+  titleAlone: { paddingLeft: space.m },
+  content: { flex: 1 },
+  over: { position: 'absolute', right: 0, bottom: 0, left: 0 }
+})

@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import { Navigate } from 'react-router-native'
+import { Button } from '@components/button'
+import { Dialog } from '@components/dialog'
+import { NoteEditor } from '@components/note-editor'
+import { PinList } from '@components/pin-list'
+import { LiveStrip } from '@components/wave-strip'
+import { cancelConfirmed, selectCapture } from '@core/capture'
+import { selectRecording } from '@core/recordings'
+import { Page } from '@layouts/page'
+import { useGoBack } from '@views/hooks/use-go-back'
+import { paths } from '@views/paths'
+import { Controls, PinButton } from './controls'
+import { Obstacle } from './obstacle'
+import { Readout, Warning } from './readout'
+
+function Recorder () {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const goBack = useGoBack()
+  const { recordingId } = useSelector(selectCapture)
+  const title = useSelector(state => selectRecording(state, recordingId)?.title ?? '')
+  const [cancelling, setCancelling] = useState(false)
+
+  return (
+    <>
+      <Page
+        title={title}
+        onBack={goBack}
+        actions={<Button label={t('common.cancel')} color='muted' onPress={() => setCancelling(true)} />}
+        footer={<PinButton />}
+      >
+        <Readout />
+        <LiveStrip />
+        <Controls />
+        <Warning />
+        <PinList recordingId={recordingId} emptyText={t('capture.hint')} />
+      </Page>
+      <NoteEditor />
+      {cancelling && (
+        <Dialog
+          title={t('capture.discard.title')}
+          detail={t('capture.discard.detail')}
+          dismissLabel={t('capture.discard.keep')}
+          confirmLabel={t('capture.discard.confirm')}
+          onDismiss={() => setCancelling(false)}
+          onConfirm={() => dispatch(cancelConfirmed())}
+        />
+      )}
+    </>
+  )
+}
+
+function Leave () {
+  const goBack = useGoBack()
+  useEffect(() => { goBack() }, [])
+  return null
+}
+
+export function RecorderPage () {
+  const { phase, outcome } = useSelector(selectCapture)
+  if (phase !== 'idle') return <Recorder />
+  if (outcome.obstacle) return <Obstacle {...outcome} />
+  return outcome.savedId ? <Navigate to={paths.player(outcome.savedId)} replace /> : <Leave />
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { Icon } from '@components/icon'
+import { Text } from '@components/text'
+import { selectCapture, selectMeter } from '@core/capture'
+import { formatClock } from '@formats/clock'
+import { colors, radius, size, space } from '@styles'
+
+function Elapsed () {
+  const time = useSelector(state => formatClock(selectMeter(state).elapsedMs))
+  return <Text testID='elapsed' role='timer' variant='clock'>{time}</Text>
+}
+
+function Level () {
+  const { t } = useTranslation()
+  const percent = useSelector(state => Math.round(selectMeter(state).level / 2.55))
+  return (
+    <View role='meter' aria-label={t('capture.level')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.meter}>
+      <View style={[styles.level, { transform: [{ scaleX: percent / 100 }] }]} />
+    </View>
+  )
+}
+
+export function Readout () {
+  const { t } = useTranslation()
+  const { phase } = useSelector(selectCapture)
+  return (
+    <View style={styles.readout}>
+      <Text variant='heading' color={phase === 'recording' ? 'accentText' : 'muted'} aria-live='polite'>{t(`capture.${phase}`)}</Text>
+      <Elapsed />
+      <Level />
+    </View>
+  )
+}
+
+export function Warning () {
+  const { t } = useTranslation()
+  const { pausedBy, silent, minutesLeft } = useSelector(selectCapture)
+  const warning = [
+    pausedBy && pausedBy !== 'user' && t(`capture.pausedBy.${pausedBy}`),
+    silent && t('capture.silent'),
+    minutesLeft !== null && t('capture.timeLeft', { minutes: minutesLeft })
+  ].find(Boolean)
+  if (!warning) return null
+  return (
+    <View role='alert' style={styles.warning}>
+      <Icon name='warning-amber' color='accentText' />
+      <Text variant='caption' style={styles.words}>{warning}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  readout: { alignItems: 'center', paddingTop: space.l, paddingBottom: space.m },
+  meter: { width: '50%', height: space.xs, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.hairline },
+  level: { flex: 1, backgroundColor: colors.accent, transformOrigin: 'left' },
+  warning: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s, backgroundColor: colors.accentTint },
+  words: { flex: 1 }
+})

@@ -1,0 +1,7 @@
+export const paths = {
+  library: folderId => folderId ? `/folders/${folderId}` : '/',
+  /** With `pinId`, the Player opens at that pin. */
+  player: (recordingId, pinId) => `/recordings/${recordingId}${pinId ? `/${pinId}` : ''}`,
+  recorder: '/recorder',
+  settings: '/settings'
+}

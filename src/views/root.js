@@ -1,0 +1,45 @@
+import { I18nextProvider } from 'react-i18next'
+import { StatusBar, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider, useSelector } from 'react-redux'
+import { OverlayHost } from '@components/overlay'
+import { selectLaunch } from '@core/launch'
+import { Host as SpeakerHost } from '@device/speaker'
+import { i18n } from '@locales'
+import { ShutPage } from '@pages/shut'
+import { colors } from '@styles'
+import { Router } from './router'
+import { AppRoutes } from './routes'
+
+function Screens () {
+  const { status } = useSelector(selectLaunch)
+  if (status === 'loading') return null
+  return status === 'open' ? <AppRoutes /> : <ShutPage />
+}
+
+/** Holds no state that matters: on Android it can unmount and return while a recording runs on. */
+export function Root ({ store }) {
+  return (
+    <Provider store={store}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar barStyle='dark-content' />
+              <Router>
+                <OverlayHost><Screens /></OverlayHost>
+              </Router>
+              <SpeakerHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </Provider>
+  )
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.ground }
+})

@@ -1,0 +1,1 @@
+export { NativeRouter as Router } from 'react-router-native'

@@ -1,0 +1,46 @@
+const path = require('node:path')
+const HtmlPlugin = require('html-webpack-plugin')
+const TerserPlugin = require('terser-webpack-plugin')
+const { DefinePlugin } = require('webpack')
+const { plugins } = require('./babel.config')
+
+const withWorklets = /node_modules[\\/](react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@shopify|@react-native-vector-icons)[\\/]/
+
+module.exports = {
+  mode: 'production',
+  context: __dirname,
+  entry: { app: './src/index.web.js' },
+  output: { filename: '[name].[contenthash:8].js', assetModuleFilename: '[name].[contenthash:8][ext]', clean: true },
+  cache: { type: 'filesystem', buildDependencies: { config: [__filename] } },
+  stats: 'errors-warnings',
+  performance: false,
+  resolve: {
+    extensions: ['.web.js', '.js', '.json'],
+    alias: {
+      'react-native$': 'react-native-web',
+      'react-native/Libraries/Image/AssetRegistry': false,
+      '@react-native/assets-registry/registry': false,
+      '@react-native-vector-icons/get-image': false,
+      'expo-font': false
+    },
+    fallback: { fs: false, path: false }
+  },
+  module: {
+    rules: [
+      { test: /\.m?js$/, resolve: { fullySpecified: false } },
+      {
+        test: /\.js$/,
+        include: [path.join(__dirname, 'src'), withWorklets],
+        loader: 'babel-loader',
+        options: { configFile: false, babelrc: false, presets: [['@babel/preset-react', { runtime: 'automatic' }]], plugins }
+      },
+      { test: /\.(ttf|svg|wasm)$/, type: 'asset/resource' }
+    ]
+  },
+  // The default minifier miscompiles react-router.
+  optimization: { minimizer: [new TerserPlugin()] },
+  plugins: [
+    new DefinePlugin({ __DEV__: false, global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' }),
+    new HtmlPlugin({ template: './src/index.html', chunks: ['app'] })
+  ]
+}
