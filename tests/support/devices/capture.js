@@ -1,0 +1,52 @@
+/** The sample that the microphone gives at an index: never zero, and with no short period. */
+export const sampleAt = index => (Math.imul(index + 1, 2654435761) >> 17) || 1
+
+const BUFFER_MS = 20
+
+function createMicrophone () {
+  let listener = null
+  let format = null
+
+  const microphone = {
+    permission: 'granted',
+    callsArriveAsSilence: false,
+    samplesGiven: 0,
+    isOpen: () => listener !== null,
+    requestPermission: async () => microphone.permission,
+    async start (wanted, onEvent) {
+      format = wanted
+      listener = onEvent
+    },
+    async stop () { listener = null },
+    async release () {},
+
+    emit: event => listener?.(event),
+
+    /** Delivers that much sound at once, in buffers. While the microphone is closed, nothing arrives. */
+    speak (ms, { silent = false } = {}) {
+      for (let done = 0; done < ms && microphone.isOpen(); done += BUFFER_MS) {
+        const samples = new Int16Array(format.sampleRate * BUFFER_MS / 1000 * format.channels)
+        if (!silent) for (let i = 0; i < samples.length; i++) samples[i] = sampleAt(microphone.samplesGiven++)
+        listener({ type: 'audio', bytes: new Uint8Array(samples.buffer) })
+      }
+    }
+  }
+  return microphone
+}
+
+function createNotification () {
+  const notification = {
+    shown: null,
+    told: [],
+    listen (listener) { notification.tap = listener },
+    async show (content) { notification.shown = content },
+    async hide () { notification.shown = null },
+    async tell (content) { notification.told.push(content) }
+  }
+  return notification
+}
+
+export function createCaptureDevices () {
+  const haptics = { pulses: 0, confirmPin: () => { haptics.pulses++ } }
+  return { microphone: createMicrophone(), recorderNotification: createNotification(), haptics }
+}

@@ -1,0 +1,1 @@
+export const createExchangeDevices = () => ({ probe: { durationMs: async () => null } })

@@ -1,0 +1,1 @@
+export const createPlaybackDevices = () => ({ speaker: { release: async () => {} } })
