@@ -1,1 +1,5 @@
-export {}
+import Clipboard from '@react-native-clipboard/clipboard'
+
+export async function copy (text) {
+  Clipboard.setString(text)
+}
