@@ -1,0 +1,43 @@
+import { put, select, takeEvery } from 'redux-saga/effects'
+import { deleteRequested, recordingChanged } from '@core/recordings'
+import { freeName } from './names'
+import { selectAllFolders, selectCanMove, selectNameProblem, selectSubtree } from './selectors'
+import {
+  folderCreateRequested, folderSaved, itemDeleteRequested, itemMoveRequested, itemRenameRequested, selectFolder, selectFoldersById
+} from './slice'
+
+function * create ({ payload: { id, parentId, name } }) {
+  if (parentId !== null && !(yield select(selectFolder, parentId))) return
+  if (yield select(selectNameProblem, { parentId, name })) return
+  // Later than every other folder, so that a new one is listed first whatever the clock does.
+  const [newest] = yield select(selectAllFolders)
+  yield put(folderSaved({ id, name: name.trim(), parentId, createdAt: Math.max(Date.now(), (newest?.createdAt ?? 0) + 1) }))
+}
+
+function * rename ({ payload }) {
+  if (yield select(selectNameProblem, payload)) return
+  const name = payload.name.trim()
+  const folder = yield select(selectFolder, payload.folderId)
+  if (payload.recordingId) yield put(recordingChanged({ id: payload.recordingId, title: name }))
+  else if (folder) yield put(folderSaved({ ...folder, name }))
+}
+
+function * move ({ payload }) {
+  const { recordingId, folderId, targetId } = payload
+  if (!(yield select(selectCanMove, payload))) return
+  if (recordingId) return yield put(recordingChanged({ id: recordingId, folderId: targetId }))
+  const moved = { ...yield select(selectFolder, folderId), parentId: targetId }
+  yield put(folderSaved({ ...moved, name: freeName(yield select(selectFoldersById), moved) }))
+}
+
+function * remove ({ payload: { recordingId, folderId } }) {
+  if (recordingId) yield put(deleteRequested({ recordingIds: [recordingId] }))
+  else if (yield select(selectFolder, folderId)) yield put(deleteRequested(yield select(selectSubtree, folderId)))
+}
+
+export const foldersSagas = [function * () {
+  yield takeEvery(folderCreateRequested.match, create)
+  yield takeEvery(itemRenameRequested.match, rename)
+  yield takeEvery(itemMoveRequested.match, move)
+  yield takeEvery(itemDeleteRequested.match, remove)
+}]

@@ -1,0 +1,52 @@
+import { createAction, createSlice, nanoid, original } from '@reduxjs/toolkit'
+import { libraryLoaded } from '@core/persistence'
+import { itemsRemoved } from '@core/recordings'
+import { folderOrRoot, rooted } from './tree'
+
+// An item is `{ recordingId }` or `{ folderId }`. A request that breaks a rule changes nothing.
+
+/** `{ parentId, name }` */
+export const folderCreateRequested = createAction('folders/createRequested', fields => ({ payload: { id: nanoid(), ...fields } }))
+
+/** `{ ...item, name }` */
+export const itemRenameRequested = createAction('folders/itemRenameRequested')
+
+/** `{ ...item, targetId }` */
+export const itemMoveRequested = createAction('folders/itemMoveRequested')
+
+/** An item. A folder takes everything inside with it. */
+export const itemDeleteRequested = createAction('folders/itemDeleteRequested')
+
+const slice = createSlice({
+  name: 'folders',
+  initialState: { byId: {}, openId: null },
+  reducers: {
+    folderSaved: {
+      prepare: folder => ({ payload: { ...folder, updatedAt: Date.now() } }),
+      reducer (state, { payload: folder }) {
+        state.byId[folder.id] = folder
+      }
+    },
+    folderOpened (state, { payload: id }) {
+      state.openId = id
+    }
+  },
+  extraReducers: builder => builder
+    .addCase(libraryLoaded, (state, { payload }) => {
+      state.byId = rooted(payload.records.folder)
+    })
+    .addCase(itemsRemoved, (state, { payload: { folderIds } }) => {
+      if (folderIds.length === 0) return
+      const gone = new Set(folderIds)
+      state.byId = rooted(Object.fromEntries(Object.entries(original(state).byId).filter(([id]) => !gone.has(id))))
+    })
+})
+
+export const { folderSaved, folderOpened } = slice.actions
+export const foldersReducer = slice.reducer
+
+export const selectFoldersById = state => state.folders.byId
+export const selectFolder = (state, id) => state.folders.byId[folderOrRoot(state.folders.byId, id)]
+
+/** The folder that the Library shows, or showed last. Null is the root. */
+export const selectOpenFolderId = state => folderOrRoot(state.folders.byId, state.folders.openId)
