@@ -29,8 +29,9 @@ export function * openPart (intake, { title, folderId, format, sampleRate, chann
 
 /** Returns the finished recording, or null if there was nothing to keep. */
 export function * closePart (writer) {
-  yield call(writer.close)
+  const error = yield call(writer.close)
   const recording = yield call(finishRecording, writer.recordingId, { durationMs: writer.elapsedMs() })
+  if (error) yield put(noticeShown({ key: 'capture.stopped.writeFailed', values: { reason: error.message }, failure: true, sticky: true }))
   if (recording?.failure) {
     yield put(noticeShown({ key: `capture.failed.${recording.failure.kind}`, values: recording.failure, failure: true, sticky: true }))
   }

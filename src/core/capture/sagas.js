@@ -1,4 +1,4 @@
-import { call, cancel, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects'
+import { call, cancel, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects'
 import { untilRecovered } from '@core/launch'
 import { noteClosed } from '@core/notes'
 import { noticeShown } from '@core/notices'
@@ -42,6 +42,17 @@ function * begin (intake, details) {
   return null
 }
 
+/** Returns how the recording must end. Even a fault in this code ends it by saving. */
+function * run (intake) {
+  const { microphone } = yield getContext('device')
+  try {
+    const [ending] = yield race([call(steer, intake, microphone.callsArriveAsSilence), call(watchOver, intake), call(keepNotificationCurrent)])
+    return ending
+  } catch (error) {
+    return { warning: 'common.unexpected', reason: error.message }
+  }
+}
+
 function * end (intake, { discard, warning, reason }) {
   yield put(captureChanged({ phase: 'stopping' }))
   yield put(noteClosed())
@@ -74,10 +85,7 @@ function * record ({ format, folderId = null }) {
     const title = i18n.t('capture.title', { when: formatDateTime(Date.now()) })
     const failure = yield call(begin, intake, { title, folderId, format, sampleRate, channels })
     if (failure) return failure
-    const watchers = [yield fork(watchOver, intake), yield fork(keepNotificationCurrent)]
-    const ending = yield call(steer, intake, microphone.callsArriveAsSilence)
-    yield cancel(watchers)
-    return yield call(end, intake, ending)
+    return yield call(end, intake, yield call(run, intake))
   } finally {
     yield cancel(taps)
     yield call(intake.release)

@@ -22,6 +22,7 @@ export function createWriter (files, recording, onFailure) {
   const recentPeaks = []
   const count = { taken: 0, queued: 0, written: 0, declared: 0, peaks: 0 }
   let queue = Promise.resolve()
+  let failure = null
 
   const meter = createPeakMeter(recording, peak => {
     count.peaks++
@@ -61,7 +62,7 @@ export function createWriter (files, recording, onFailure) {
       await writeHeader()
       // Peaks can be worked out again from the audio, so losing them is no reason to stop.
       await writePeaks().catch(() => {})
-    }).catch(onFailure)
+    }).catch(error => onFailure(failure = error))
     return queue
   }
 
@@ -87,10 +88,13 @@ export function createWriter (files, recording, onFailure) {
     /** Leaves a playable file with everything appended so far. */
     flush: () => enqueueWrite(true),
 
+    /** Resolves to the error that kept the last of the audio from being written, if one did. */
     async close () {
       meter.end()
       await enqueueWrite(true)
+      if (unwritten.length) await enqueueWrite(true)
       await files.close(peaksPath(recording.id)).catch(() => {})
+      return unwritten.length ? failure : null
     }
   }
 }
