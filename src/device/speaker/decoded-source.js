@@ -1,0 +1,116 @@
+import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react'
+import { Audio, useAudioTagContext } from 'react-native-audio-api'
+import { containers } from '@formats/containers'
+import { absolutePath } from '../files'
+
+// What `Host` is to render: `{ key, props, onReady, onGone }`, or null.
+let wanted = null
+let lastKey = 0
+const hosts = new Set()
+
+function want (next) {
+  wanted = next
+  hosts.forEach(render => render())
+}
+
+function subscribe (render) {
+  hosts.add(render)
+  return () => hosts.delete(render)
+}
+
+function Presence ({ request: { onReady, onGone } }) {
+  const { ready, duration } = useAudioTagContext()
+  useEffect(() => {
+    if (ready) onReady(duration * 1000)
+  }, [ready, duration, onReady])
+  useLayoutEffect(() => onGone, [onGone])
+  return null
+}
+
+/** The library offers its decoder only as a component. The root mounts this once. */
+export function Host () {
+  const request = useSyncExternalStore(subscribe, () => wanted)
+  return request && <Audio key={request.key} {...request.props}><Presence request={request} /></Audio>
+}
+
+/** True for compressed files, and for WAV and AIFF laid out as this app records them. Other PCM it may refuse or cut short. */
+export function decoderTakes (layout) {
+  if (!layout) return true
+  const { format, sampleBytes, littleEndian, dataOffset, declaredBytes, frames, frameBytes } = layout
+  const recorded = containers[format]
+  return format !== 'caf' && sampleBytes === 2 && littleEndian === recorded.littleEndian &&
+    declaredBytes === frames * frameBytes && dataOffset === recorded.header({ ...layout, dataBytes: 0 }).length
+}
+
+/** A source that the library's decoder streams. It sounds only while `Host` is mounted, and calls `onGone` when that ends. */
+export function createDecodedSource ({ context, path, onPosition, onEnded, onGone }) {
+  const ref = { current: null }
+  let opening, settle
+  let running = false
+  let seeking = false
+  // Where the decoder stands paused. Going on from there needs no seek, which is slow in a long MP3.
+  let pausedAtMs = null
+
+  function expectHost () {
+    opening = new Promise((resolve, reject) => { settle = { resolve, reject } })
+    // Whoever needs the file hears of a failure from `open`.
+    opening.catch(() => {})
+  }
+
+  const request = {
+    key: ++lastKey,
+    props: {
+      ref,
+      context,
+      // The library strips the scheme and does not decode the rest.
+      source: `file://${absolutePath(path)}`,
+      onPositionChange: seconds => running && !seeking && onPosition(seconds * 1000),
+      onEnded: () => running && onEnded(),
+      onError: error => settle.reject(error)
+    },
+    // A file that the decoder cannot open raises no error. It loads with no length.
+    onReady: durationMs => durationMs > 0 ? settle.resolve(durationMs) : settle.reject(new Error('The audio could not be decoded')),
+    onGone () {
+      if (wanted !== request) return
+      settle.resolve(null)
+      expectHost()
+      onGone()
+      pausedAtMs = null
+    }
+  }
+
+  function stop (atMs) {
+    if (!running) return
+    ref.current?.pause()
+    running = false
+    pausedAtMs = atMs
+  }
+
+  expectHost()
+  want(request)
+
+  return {
+    async open () {
+      let durationMs = null
+      while (durationMs === null) durationMs = await opening
+      return durationMs
+    },
+    // Seeking only here matters: a node that has not started goes silent for good after sixteen seeks.
+    start (fromMs, rate) {
+      ref.current.setPlaybackRate(rate)
+      // `seekToTime` reports its target at once, before anything sounds.
+      seeking = true
+      if (fromMs !== pausedAtMs) ref.current.seekToTime(fromMs / 1000)
+      seeking = false
+      pausedAtMs = null
+      if (!running) ref.current.play()
+      running = true
+    },
+    setRate: rate => ref.current.setPlaybackRate(rate),
+    stop,
+    close () {
+      stop()
+      if (wanted === request) want(null)
+    }
+  }
+}

@@ -1,0 +1,109 @@
+import { AudioContext } from 'react-native-audio-api'
+import { windowRate } from '@formats/windows'
+import { createClock } from './clock'
+import { createDecodedSource, decoderTakes } from './decoded-source'
+import { createWindowedSource } from './windowed-source'
+
+// The engine takes in a whole number of frames for each 128 that it puts out. At any other rate it reads further and
+// further ahead of what is heard, so 0.8 is played as 102/128.
+const QUANTUM_FRAMES = 128
+const rateOf = speed => Math.round(speed * QUANTUM_FRAMES) / QUANTUM_FRAMES
+
+/**
+ * One file on an audio context of its own. The track keeps the position, and its source only sounds:
+ * `open()` gives the length in milliseconds once `start(fromMs, rate)` will work; then `setRate(rate)`,
+ * `stop(atMs)` and `close()`.
+ */
+export function createTrack ({ path, layout, speed, onPosition, ...handlers }) {
+  const context = new AudioContext(layout ? { sampleRate: windowRate(layout) } : undefined)
+  const clock = createClock(context)
+  const source = (decoderTakes(layout) ? createDecodedSource : createWindowedSource)({
+    ...handlers,
+    context,
+    path,
+    layout,
+    onPosition (positionMs) {
+      clock.report(positionMs)
+      onPosition()
+    },
+    onEnded () {
+      clock.jump(durationMs)
+      handlers.onEnded()
+    }
+  })
+
+  let durationMs = Infinity
+  let rate = 1
+  let playing = false
+  let sounding = false
+  let markClosed
+  const closed = new Promise(resolve => { markClosed = resolve })
+
+  // The library resumes, suspends and closes on a pool of threads, in any order, so they go one at a time.
+  let lastTurn = Promise.resolve()
+  function inTurn (step) {
+    const turn = lastTurn.then(step)
+    lastTurn = turn.catch(() => {})
+    return turn
+  }
+
+  const positionMs = () => Math.min(clock.read(), durationMs)
+
+  /** Resolves early if the track is closed meanwhile. */
+  async function open () {
+    durationMs = await Promise.race([source.open(), closed]) ?? durationMs
+  }
+
+  function silence () {
+    playing = sounding = false
+    clock.jump(positionMs())
+    source.stop(positionMs())
+  }
+
+  function setSpeed (speed) {
+    rate = rateOf(speed)
+    clock.setRate(rate)
+    if (sounding) source.setRate(rate)
+  }
+
+  setSpeed(speed)
+
+  return {
+    open,
+    positionMs,
+    setSpeed,
+    isPlaying: () => playing,
+
+    async play () {
+      if (positionMs() >= durationMs) clock.jump(0)
+      playing = true
+      await open()
+      await inTurn(() => playing && context.resume())
+      // The source may have gone while the context resumed.
+      await open()
+      if (!playing || sounding) return
+      sounding = true
+      clock.jump(positionMs())
+      source.start(positionMs(), rate)
+    },
+
+    pause () {
+      if (!playing) return
+      silence()
+      // iOS shows a running engine as playing, and it drains the battery.
+      inTurn(() => playing || context.suspend())
+    },
+
+    seek (targetMs) {
+      clock.jump(Math.max(0, targetMs))
+      if (sounding) source.start(positionMs(), rate)
+    },
+
+    close () {
+      silence()
+      source.close()
+      markClosed()
+      return inTurn(() => context.close())
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import { readWindow, windowRate, WINDOW_MS } from '@formats/windows'
+import { read } from '../files'
+
+// Four seconds of sound outlast a busy JavaScript thread. Starting on half a second keeps a seek quick.
+const QUEUED_WINDOWS = 4000 / WINDOW_MS
+const STARTING_WINDOWS = 500 / WINDOW_MS
+
+/** Plays from frame `from` on a node of its own. Each window that ends brings the next, so no timer is involved. */
+function startRun ({ context, path, layout, onPosition, onEnded, onFailed }, from, rate) {
+  const node = context.createBufferQueueSource({ pitchCorrection: true })
+  const msAt = frame => frame * 1000 / layout.sampleRate
+  // The frame at which each queued window ends, by buffer id.
+  const ends = new Map()
+  let next = from
+  let reading = false
+  let started = false
+  let stopped = false
+
+  function enqueue ({ planes, to }) {
+    const buffer = context.createBuffer(planes.length, planes[0].length, windowRate(layout))
+    planes.forEach((plane, channel) => buffer.copyToChannel(plane, channel))
+    ends.set(node.enqueueBuffer(buffer), to)
+    next = to
+    if (started || (ends.size < STARTING_WINDOWS && next < layout.frames)) return
+    started = true
+    // The library rejects its own default for the offset.
+    node.start(0, 0)
+    onPosition(msAt(from))
+  }
+
+  async function fill () {
+    if (reading) return
+    reading = true
+    try {
+      while (next < layout.frames && ends.size < QUEUED_WINDOWS) {
+        const window = await readWindow((position, length) => read(path, position, length), layout, next)
+        if (stopped) return
+        enqueue(window)
+      }
+    } catch (error) {
+      if (!stopped) onFailed(error)
+    }
+    reading = false
+  }
+
+  node.playbackRate.value = rate
+  node.connect(context.destination)
+  node.onBufferEnded = ({ bufferId }) => {
+    if (stopped) return
+    const to = ends.get(bufferId)
+    ends.delete(bufferId)
+    if (to === layout.frames) return onEnded()
+    fill()
+    onPosition(msAt(to) - node.getLatency() * 1000)
+  }
+  fill()
+
+  return {
+    node,
+    // The node stays connected: it frees its buffers only when it is next rendered.
+    stop () {
+      stopped = true
+      node.onBufferEnded = null
+      node.stop()
+    }
+  }
+}
+
+/** A source that reads PCM in JavaScript. The context's rate must be `windowRate(layout)`. */
+export function createWindowedSource (options) {
+  const { frames, sampleRate } = options.layout
+  let run = null
+
+  function stop () {
+    run?.stop()
+    run = null
+  }
+
+  return {
+    open: async () => frames * 1000 / sampleRate,
+    start (fromMs, rate) {
+      stop()
+      run = startRun(options, Math.min(Math.round(fromMs * sampleRate / 1000), frames - 1), rate)
+    },
+    setRate (rate) {
+      run.node.playbackRate.value = rate
+    },
+    stop,
+    close: stop
+  }
+}

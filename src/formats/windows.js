@@ -1,0 +1,36 @@
+import { readFrames } from './wav-view'
+
+// A window is a short stretch of a PCM file in the form that an audio engine takes: floats, one array a channel.
+
+export const WINDOW_MS = 250
+
+const LEAST_RATE = 8000
+const MOST_RATE = 96000
+
+// Surround layouts begin with the same six, and speech is in those.
+const MOST_CHANNELS = 6
+
+/** The sample rate of a file's windows: its own, halved or doubled until the engine accepts it. */
+export function windowRate ({ sampleRate }) {
+  let rate = sampleRate
+  while (rate > MOST_RATE) rate /= 2
+  while (rate < LEAST_RATE) rate *= 2
+  return rate
+}
+
+function toPlane (samples, channel, channels, step) {
+  const plane = new Float32Array(Math.ceil(samples.length / channels / step))
+  for (let i = 0, count = plane.length; i < count; i++) plane[i] = samples[(i * step | 0) * channels + channel] / 32768
+  return plane
+}
+
+/** The window that starts at frame `from`, as `{ planes, to }`. The next one starts at `to`. */
+export async function readWindow (read, layout, from) {
+  const { sampleRate, channels, frames } = layout
+  const step = sampleRate / windowRate(layout)
+  const length = Math.ceil(Math.round(sampleRate * WINDOW_MS / 1000 / step) * step)
+  const to = Math.min(from + length, frames)
+  const samples = await readFrames(read, layout, from, to)
+  if (samples.length < (to - from) * channels) throw new Error('The audio file is shorter than it was')
+  return { planes: Array.from({ length: Math.min(channels, MOST_CHANNELS) }, (_, channel) => toPlane(samples, channel, channels, step)), to }
+}
