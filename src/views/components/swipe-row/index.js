@@ -1,18 +1,23 @@
-import { useLayoutEffect, useRef, useState } from 'react'
+import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Pressable } from 'react-native-gesture-handler'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { colors, size, space } from '@styles'
 
-/** A Touchable for use inside a SwipeRow, where a swipe must not also press. */
-export const RowTouchable = props => <Touchable as={Pressable} {...props} />
-
 const ACTION_WIDTH = size.row + space.l
 
+const RowContext = createContext(null)
+
+// The one row that is open or moving.
 let openRow = null
+
+/** A Touchable for use inside a SwipeRow. Neither a swipe nor the tap that closes the row presses it. */
+export function RowTouchable ({ onPress, ...props }) {
+  const row = useContext(RowContext)
+  return <Touchable {...props} onPress={() => { if (!row || row !== openRow) onPress() }} />
+}
 
 /**
  * A list row that slides left to show `actions`: `{ icon, label, destructive, onPress }`. They exist only while it is
@@ -23,10 +28,15 @@ export function SwipeRow ({ id, actions, children }) {
   const [openId, setOpenId] = useState(null)
   const close = () => swipeable.current?.close()
 
+  function handleClosed () {
+    if (openRow === swipeable) openRow = null
+    setOpenId(null)
+  }
+
   useLayoutEffect(() => {
     if (openId === null || openId === id) return
     swipeable.current.reset()
-    setOpenId(null)
+    handleClosed()
   }, [id, openId])
 
   function handleOpening () {
@@ -55,10 +65,10 @@ export function SwipeRow ({ id, actions, children }) {
       rightThreshold={space.xxl}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={handleOpening}
-      onSwipeableClose={() => setOpenId(null)}
+      onSwipeableClose={handleClosed}
       childrenContainerStyle={styles.row}
     >
-      {children}
+      <RowContext value={swipeable}>{children}</RowContext>
     </Swipeable>
   )
 }
