@@ -13,7 +13,7 @@ import { pinsReducer, pinsSagas } from './pins'
 import { playbackReducer, playbackSagas, playheadReducer } from './playback'
 import { recordingsReducer, recordingsSagas } from './recordings'
 import { launch } from './recovery'
-import { searchReducer, searchSagas } from './search'
+import { searchSagas } from './search'
 import { settingsReducer, settingsSagas } from './settings'
 import { sharingReducer, sharingSagas } from './sharing'
 import { uploadsReducer, uploadsSagas } from './uploads'
@@ -32,7 +32,6 @@ const reducer = {
   playback: playbackReducer,
   playhead: playheadReducer,
   recordings: recordingsReducer,
-  search: searchReducer,
   settings: settingsReducer,
   sharing: sharingReducer,
   uploads: uploadsReducer,

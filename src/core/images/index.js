@@ -1,2 +1,2 @@
-export const imagesReducer = (state = {}) => state
-export const imagesSagas = []
+export { imagesSagas } from './sagas'
+export { imageRemoveRequested, imageRequested, imageSourcesWanted, imagesReducer, selectImageSources } from './slice'

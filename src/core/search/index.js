@@ -1,2 +1,2 @@
-export const searchReducer = (state = {}) => state
-export const searchSagas = []
+export { searchSagas } from './sagas'
+export { needleOf, selectMatches, selectNoteHit, selectNotesPending } from './selectors'

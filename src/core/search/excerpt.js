@@ -1,0 +1,31 @@
+import { fold } from '@formats/text'
+
+const LEAD_LENGTH = 12
+const TAIL_LENGTH = 120
+
+const oneLine = letters => letters.join('').replace(/\s+/g, ' ')
+
+// Folding changes lengths, so a place in the folded text is traced back by bisection.
+function lettersWithin (letters, foldedLength) {
+  let [least, most] = [0, letters.length]
+  while (least < most) {
+    const count = Math.ceil((least + most) / 2)
+    if (fold(letters.slice(0, count).join('')).length <= foldedLength) least = count
+    else most = count - 1
+  }
+  return least
+}
+
+/** One line of `text` as it was written, around the first place where it holds the folded `needle`. */
+export function excerptOf (text, needle) {
+  const letters = Array.from(text)
+  const at = fold(text).indexOf(needle)
+  const start = lettersWithin(letters, at)
+  const end = lettersWithin(letters, at + needle.length - 1) + 1
+  const from = Math.max(0, start - LEAD_LENGTH)
+  return {
+    before: (from ? '…' : '') + oneLine(letters.slice(from, start)).trimStart(),
+    match: oneLine(letters.slice(start, end)),
+    after: oneLine(letters.slice(end, end + TAIL_LENGTH))
+  }
+}

@@ -1,0 +1,17 @@
+import { select, takeEvery } from 'redux-saga/effects'
+import { notesLoaded } from '@core/persistence'
+import { selectPins } from '@core/pins'
+import { selectRecording } from '@core/recordings'
+import { foldedName, foldedNotes } from './folded'
+
+// Text is folded as it loads behind the Library, so that the first keystroke costs no more than the next.
+function * foldAhead ({ payload }) {
+  const state = yield select()
+  for (const { recordingId } of payload) {
+    const recording = selectRecording(state, recordingId)
+    if (recording) foldedName(recording)
+    foldedNotes(selectPins(state, recordingId))
+  }
+}
+
+export const searchSagas = [function * () { yield takeEvery(notesLoaded.match, foldAhead) }]
