@@ -1,3 +1,91 @@
-export const en = {}
+export const en = {
+  title: 'Library',
+  empty: 'No recordings yet — tap Record',
+  path: 'Folder path',
+  folder: 'Folder',
+  newFolder: 'New Folder',
+  folderName: 'Folder name',
+  create: 'Create',
+  actions: 'Actions for {{name}}',
+  otherFormat: 'AUDIO',
+  pins_one: '{{count}} pin',
+  pins_other: '{{count}} pins',
+  mark: { recording: 'Recording now', paused: 'Paused', failed: 'Failed', recovered: 'Recovered' },
+  search: {
+    label: 'Search',
+    hint: 'Search titles, notes, folders',
+    clear: 'Clear search',
+    none: 'Nothing found. Try another word from a title, a note or a folder’s name.',
+    pending: 'Searching the notes…',
+    others_one: 'and {{count}} more note',
+    others_other: 'and {{count}} more notes'
+  },
+  move: { title: 'Move “{{name}}” to', inside: 'in {{name}}' },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    recording: 'Its audio, image and pins will be deleted. This cannot be undone.',
+    folder_one: 'The {{count}} item inside will be deleted too. This cannot be undone.',
+    folder_other: 'The {{count}} items inside will be deleted too. This cannot be undone.',
+    emptyFolder: 'This folder is empty.'
+  },
+  image: {
+    title: 'Set Image',
+    library: 'Choose a photo',
+    camera: 'Take a photo',
+    remove: 'Remove image',
+    crop: 'Crop',
+    use: 'Use',
+    noSource: 'The app may not use the camera or your photos. You can allow them in the system settings.',
+    denied: {
+      library: 'The app may not use your photos. You can allow them in the system settings.',
+      camera: 'The app may not use the camera. You can allow it in the system settings.'
+    },
+    failed: 'The image could not be changed: {{reason}}'
+  }
+}
 
-export const ja = {}
+export const ja = {
+  title: 'ライブラリ',
+  empty: '録音はまだありません。録音ボタンをタップしてください',
+  path: 'フォルダの場所',
+  folder: 'フォルダ',
+  newFolder: '新規フォルダ',
+  folderName: 'フォルダ名',
+  create: '作成',
+  actions: '「{{name}}」の操作',
+  otherFormat: '音声',
+  pins_one: 'ピン{{count}}件',
+  pins_other: 'ピン{{count}}件',
+  mark: { recording: '録音中', paused: '一時停止中', failed: '保存エラー', recovered: '復元済み' },
+  search: {
+    label: '検索',
+    hint: 'タイトル・メモ・フォルダを検索',
+    clear: '検索をクリア',
+    none: '見つかりませんでした。タイトル、メモ、フォルダ名に含まれる別の言葉でお試しください。',
+    pending: 'メモを検索しています…',
+    others_one: 'ほか{{count}}件のメモ',
+    others_other: 'ほか{{count}}件のメモ'
+  },
+  move: { title: '「{{name}}」の移動先', inside: '「{{name}}」内' },
+  delete: {
+    title: '「{{name}}」を削除しますか？',
+    recording: '音声、画像、ピンがすべて削除されます。この操作は取り消せません。',
+    folder_one: '中にある{{count}}件の項目も削除されます。この操作は取り消せません。',
+    folder_other: '中にある{{count}}件の項目も削除されます。この操作は取り消せません。',
+    emptyFolder: 'このフォルダは空です。'
+  },
+  image: {
+    title: '画像を設定',
+    library: '写真を選ぶ',
+    camera: '写真を撮る',
+    remove: '画像を削除',
+    crop: '切り抜き',
+    use: '決定',
+    noSource: 'カメラと写真へのアクセスが許可されていません。端末の設定で許可できます。',
+    denied: {
+      library: '写真へのアクセスが許可されていません。端末の設定で許可できます。',
+      camera: 'カメラへのアクセスが許可されていません。端末の設定で許可できます。'
+    },
+    failed: '画像を変更できませんでした: {{reason}}'
+  }
+}

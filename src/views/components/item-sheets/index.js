@@ -1,4 +1,5 @@
-export const ImageSheet = () => null
-export const RenameSheet = () => null
-export const MovePicker = () => null
-export const DeleteDialog = () => null
+// Each takes `onDismiss` and the item it acts on: `recordingId` or, but for the image, `folderId`.
+export { DeleteDialog } from './delete-dialog'
+export { ImageSheet } from './image-sheet'
+export { MovePicker } from './move-picker'
+export { NewFolderSheet, RenameSheet } from './name-sheets'

@@ -1,21 +1,66 @@
-import { useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import { Navigate, useLocation, useNavigate, useParams } from 'react-router-native'
 import { BottomBar } from '@components/bottom-bar'
+import { IconButton } from '@components/button'
+import { ImportButton, ImportStatus } from '@components/imports'
+import { NewFolderSheet } from '@components/item-sheets'
 import { RecordButton } from '@components/record-button'
-import { Text } from '@components/text'
-import { Touchable } from '@components/touchable'
-import { selectRecordingsById } from '@core/recordings'
+import { folderOpened, selectFolder } from '@core/folders'
+import { needleOf } from '@core/search'
 import { Page } from '@layouts/page'
 import { paths } from '@views/paths'
+import { Breadcrumb } from './breadcrumb'
+import { Listing } from './listing'
+import { SearchBar } from './search-bar'
+import { useVisit } from './visits'
 
-export function LibraryPage () {
+function Library ({ folder }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
   const navigate = useNavigate()
-  const recordings = Object.values(useSelector(selectRecordingsById))
+  const visit = useVisit()
+  const folderId = folder?.id ?? null
+  const [needle, setNeedle] = useState(() => needleOf(visit.query))
+  const [creating, setCreating] = useState(false)
+  useEffect(() => { dispatch(folderOpened(folderId)) }, [dispatch, folderId])
+
+  // A folder opened from a list goes back to that list, search and all. Any other goes up a level.
+  const { state } = useLocation()
+  const goUp = () => state?.fromList ? navigate(-1) : navigate(paths.library(folder.parentId), { replace: true })
+
+  function search (query) {
+    visit.query = query
+    setNeedle(needleOf(query))
+  }
+
   return (
-    <Page title='Library' floating={<RecordButton folderId={null} />} footer={<BottomBar />}>
-      {recordings.map(({ id, title }) => (
-        <Touchable key={id} testID='library-row' onPress={() => navigate(paths.player(id))}><Text>{title}</Text></Touchable>
-      ))}
+    <Page
+      title={folder?.name ?? t('library.title')}
+      onBack={folder && goUp}
+      actions={
+        <>
+          <IconButton icon='create-new-folder' label={t('library.newFolder')} onPress={() => setCreating(true)} />
+          <ImportButton />
+          <IconButton icon='settings' label={t('settings.title')} onPress={() => navigate(paths.settings)} />
+        </>
+      }
+      floating={<RecordButton folderId={folderId} />}
+      footer={<BottomBar />}
+    >
+      <SearchBar initial={visit.query} onChange={search} />
+      {folder && !needle && <Breadcrumb folderId={folderId} />}
+      <ImportStatus />
+      <Listing folderId={folderId} needle={needle} />
+      {creating && <NewFolderSheet parentId={folderId} onDismiss={() => setCreating(false)} />}
     </Page>
   )
+}
+
+export function LibraryPage () {
+  const { folderId } = useParams()
+  const { key } = useLocation()
+  const folder = useSelector(state => selectFolder(state, folderId))
+  return folderId && !folder ? <Navigate to={paths.library()} replace /> : <Library key={`${key}/${folderId}`} folder={folder} />
 }

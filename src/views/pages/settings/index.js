@@ -1,1 +1,75 @@
-export const SettingsPage = () => null
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { BottomBar } from '@components/bottom-bar'
+import { Choices } from '@components/choices'
+import { Heading } from '@components/heading'
+import { Text } from '@components/text'
+import { Toggle } from '@components/toggle'
+import { SETTING_CHOICES, selectSettings, settingsChanged } from '@core/settings'
+import { selectMediaStoreAvailable } from '@core/uploads'
+import { Page } from '@layouts/page'
+import { space } from '@styles'
+import { useGoBack } from '@views/hooks/use-go-back'
+
+function Setting ({ name }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const value = useSelector(selectSettings)[name]
+  const label = t(`settings.${name}.label`)
+  return (
+    <View style={styles.section}>
+      <Heading label={label} />
+      <Choices
+        label={label}
+        choices={SETTING_CHOICES[name]}
+        labelOf={choice => t(`settings.${name}.${choice}`)}
+        value={value}
+        onChange={choice => dispatch(settingsChanged({ [name]: choice }))}
+        style={styles.choices}
+      />
+    </View>
+  )
+}
+
+function CloudLink () {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const available = useSelector(selectMediaStoreAvailable)
+  const { cloudLinkEnabled } = useSelector(selectSettings)
+  return (
+    <View style={styles.section}>
+      <Heading label={t('settings.sharing')} />
+      <Toggle
+        label={t('settings.cloudLink.label')}
+        value={available && cloudLinkEnabled}
+        disabled={!available}
+        onChange={on => dispatch(settingsChanged({ cloudLinkEnabled: on }))}
+      />
+      <Text variant='caption' color='muted' style={styles.detail}>{available ? t('settings.cloudLink.detail') : t('settings.cloudLink.unavailable')}</Text>
+    </View>
+  )
+}
+
+export function SettingsPage () {
+  const { t } = useTranslation()
+  return (
+    <Page title={t('settings.title')} onBack={useGoBack()} footer={<BottomBar />}>
+      <ScrollView contentContainerStyle={styles.settings}>
+        <Setting name='defaultFormat' />
+        <Setting name='sampleRate' />
+        <Setting name='channels' />
+        <Setting name='skipSeconds' />
+        <CloudLink />
+        <Setting name='language' />
+      </ScrollView>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  settings: { paddingBottom: space.xl },
+  section: { paddingTop: space.l },
+  choices: { paddingHorizontal: space.l, paddingTop: space.s },
+  detail: { paddingHorizontal: space.l }
+})

@@ -1,0 +1,38 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { Sheet, SheetOption } from '@components/sheet'
+import { Text } from '@components/text'
+import { imageRemoveRequested, imageRequested, imageSourcesWanted, selectImageSources } from '@core/images'
+import { selectRecording } from '@core/recordings'
+import { space } from '@styles'
+
+const ICONS = { library: 'photo-library', camera: 'photo-camera' }
+
+export function ImageSheet ({ recordingId, onDismiss }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const sources = useSelector(selectImageSources)
+  const imageUri = useSelector(state => selectRecording(state, recordingId)?.imageUri)
+  useEffect(() => { dispatch(imageSourcesWanted()) }, [dispatch])
+
+  function choose (action) {
+    onDismiss()
+    dispatch(action)
+  }
+
+  return (
+    <Sheet title={t('library.image.title')} onDismiss={onDismiss}>
+      {sources?.length === 0 && <Text color='muted' style={styles.none}>{t('library.image.noSource')}</Text>}
+      {sources?.map(source => (
+        <SheetOption key={source} icon={ICONS[source]} label={t(`library.image.${source}`)} onPress={() => choose(imageRequested({ recordingId, source }))} once />
+      ))}
+      {imageUri && <SheetOption icon='hide-image' label={t('library.image.remove')} onPress={() => choose(imageRemoveRequested(recordingId))} once />}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  none: { paddingHorizontal: space.l, paddingBottom: space.l }
+})

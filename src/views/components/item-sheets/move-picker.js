@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { Icon } from '@components/icon'
+import { Sheet } from '@components/sheet'
+import { Text } from '@components/text'
+import { Touchable } from '@components/touchable'
+import { itemMoveRequested, selectCanMove, selectFolder, selectItemName, selectOutline } from '@core/folders'
+import { colors, size, space } from '@styles'
+import { SheetButtons } from './sheet-buttons'
+
+// Below this a row is indented no further, and names its parent instead.
+const MOST_INDENTS = 6
+
+function Target ({ id, depth, item, chosen, onChoose }) {
+  const { t } = useTranslation()
+  const folder = useSelector(state => selectFolder(state, id))
+  const parent = useSelector(state => selectFolder(state, folder?.parentId))
+  const allowed = useSelector(state => selectCanMove(state, { ...item, targetId: id }))
+  const indent = { paddingLeft: space.l * (1 + Math.min(depth, MOST_INDENTS)) }
+  return (
+    <Touchable aria-selected={chosen} aria-pressed={chosen} disabled={!allowed} style={[styles.target, indent, chosen && styles.chosen]} onPress={() => onChoose(id)}>
+      <Icon name={folder ? 'folder' : 'home'} color={chosen ? 'accent' : 'muted'} />
+      <View style={styles.words}>
+        <Text numberOfLines={1}>{folder?.name ?? t('library.title')}</Text>
+        {depth > MOST_INDENTS && <Text variant='caption' color='muted' numberOfLines={1}>{t('library.move.inside', { name: parent?.name })}</Text>}
+      </View>
+      {chosen && <Icon name='check' color='accent' />}
+    </Touchable>
+  )
+}
+
+/** After a move it calls `onDismiss`, and then `onMoved`. */
+export function MovePicker ({ onDismiss, onMoved, ...item }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { height } = useWindowDimensions()
+  const name = useSelector(state => selectItemName(state, item))
+  const rows = useSelector(state => selectOutline(state, null))
+  const [targetId, setTargetId] = useState()
+
+  function move () {
+    dispatch(itemMoveRequested({ ...item, targetId }))
+    onDismiss()
+    onMoved?.()
+  }
+
+  return (
+    <Sheet title={t('library.move.title', { name })} onDismiss={onDismiss} scrolls={false}>
+      <View style={[styles.tree, { height: height / 2 }]}>
+        <FlashList
+          data={rows}
+          keyExtractor={({ id }) => id ?? '/'}
+          renderItem={({ item: row }) => <Target {...row} item={item} chosen={row.id === targetId} onChoose={setTargetId} />}
+        />
+      </View>
+      <SheetButtons label={t('common.move')} disabled={targetId === undefined} onPress={move} onDismiss={onDismiss} />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  tree: { flexShrink: 1, borderTopWidth: size.hairline, borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  target: { minHeight: size.artwork, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingRight: space.l, paddingVertical: space.xs },
+  chosen: { backgroundColor: colors.accentTint },
+  words: { flex: 1 }
+})

@@ -1,0 +1,76 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { Sheet } from '@components/sheet'
+import { Text } from '@components/text'
+import { folderCreateRequested, itemRenameRequested, MOST_NAME_LENGTH, selectItemName, selectNameProblem } from '@core/folders'
+import { MOST_TITLE_LENGTH } from '@core/recordings'
+import { colors, radius, size, space, type } from '@styles'
+import { SheetButtons } from './sheet-buttons'
+
+/** Dispatches `request` for `subject` with the name typed. A bad name stays in the field, with the reason under it. */
+function NameSheet ({ title, confirmLabel, subject, request, onDismiss }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [initial] = useState(useSelector(state => selectItemName(state, subject)) ?? '')
+  const [name, setName] = useState(initial)
+  const [tried, setTried] = useState(false)
+  const problem = useSelector(state => selectNameProblem(state, { ...subject, name }))
+  const refused = tried && problem !== null
+  const [label, most] = subject.recordingId ? [t('common.title'), MOST_TITLE_LENGTH] : [t('library.folderName'), MOST_NAME_LENGTH]
+
+  function submit () {
+    if (problem) return setTried(true)
+    onDismiss()
+    dispatch(request({ ...subject, name }))
+  }
+
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      <View style={styles.form}>
+        <Text variant='caption' color='muted' aria-hidden>{label}</Text>
+        <TextInput
+          aria-label={label}
+          aria-invalid={refused}
+          defaultValue={initial}
+          autoFocus
+          selectTextOnFocus
+          enterKeyHint='done'
+          blurOnSubmit={false}
+          onChangeText={setName}
+          onSubmitEditing={submit}
+          style={[styles.field, refused && styles.refused]}
+        />
+        {refused && <Text variant='caption' color='failureText' role='alert' aria-live='polite'>{t(`common.name.${problem}`, { most })}</Text>}
+      </View>
+      <SheetButtons label={confirmLabel} onPress={submit} onDismiss={onDismiss} />
+    </Sheet>
+  )
+}
+
+export function NewFolderSheet ({ parentId, onDismiss }) {
+  const { t } = useTranslation()
+  return <NameSheet title={t('library.newFolder')} confirmLabel={t('library.create')} subject={{ parentId }} request={folderCreateRequested} onDismiss={onDismiss} />
+}
+
+export function RenameSheet ({ onDismiss, ...item }) {
+  const { t } = useTranslation()
+  return <NameSheet title={t('common.rename')} confirmLabel={t('common.save')} subject={item} request={itemRenameRequested} onDismiss={onDismiss} />
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.xs, paddingHorizontal: space.l, paddingBottom: space.s },
+  field: {
+    ...type.body,
+    minHeight: size.artwork,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: size.hairline,
+    borderColor: colors.outline,
+    borderRadius: radius.s,
+    backgroundColor: colors.field,
+    color: colors.text
+  },
+  refused: { borderColor: colors.failure, outlineColor: colors.failure }
+})

@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useLayoutEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { shallowEqual, useSelector } from 'react-redux'
+import { Message } from '@components/message'
+import { isFolder, selectListing } from '@core/folders'
+import { selectMatches, selectNotesPending } from '@core/search'
+import { size, space } from '@styles'
+import { FolderRow } from './folder-row'
+import { ItemTask } from './item-task'
+import { RecordingRow } from './recording-row'
+import { useVisit } from './visits'
+
+// A new row at the top must come into view, not push the list down behind the search bar.
+const UNANCHORED = { disabled: true }
+
+const idOf = record => record.id
+const kindOf = record => isFolder(record) ? 'folder' : 'recording'
+
+function NoMatch () {
+  const { t } = useTranslation()
+  const pending = useSelector(selectNotesPending)
+  return <Message icon={pending ? 'search' : 'search-off'} detail={pending ? t('library.search.pending') : t('library.search.none')} />
+}
+
+/** The folder's contents, or with a `needle` what matches it in all folders. */
+export function Listing ({ folderId, needle }) {
+  const { t } = useTranslation()
+  const visit = useVisit()
+  const list = useRef(null)
+  const records = useSelector(state => needle ? selectMatches(state, needle) : selectListing(state, folderId), shallowEqual)
+  const [task, setTask] = useState(null)
+  const [start] = useState(() => visit.place?.index < records.length ? visit.place : null)
+
+  function rememberPlace ({ nativeEvent: { contentOffset } }) {
+    const index = list.current?.getFirstVisibleIndex()
+    const layout = list.current?.getLayout(index)
+    visit.place = layout && contentOffset.y > 0 ? { needle, index, viewOffset: contentOffset.y - layout.y } : null
+  }
+
+  useLayoutEffect(() => {
+    if (visit.place && visit.place.needle !== needle) list.current.scrollToTop()
+  }, [visit, needle])
+
+  const renderItem = useCallback(({ item }) => isFolder(item)
+    ? <FolderRow folder={item} searching={needle !== ''} onTask={setTask} />
+    : <RecordingRow recording={item} needle={needle} onTask={setTask} />, [needle])
+
+  return (
+    <View style={styles.listing}>
+      <FlashList
+        ref={list}
+        data={records}
+        keyExtractor={idOf}
+        getItemType={kindOf}
+        renderItem={renderItem}
+        initialScrollIndex={start?.index}
+        initialScrollIndexParams={start}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardDismissMode='on-drag'
+        keyboardShouldPersistTaps='handled'
+        onScroll={rememberPlace}
+        contentContainerStyle={styles.rows}
+      />
+      {records.length === 0 && (
+        <View style={StyleSheet.absoluteFill}>{needle ? <NoMatch /> : <Message icon='mic-none' detail={t('library.empty')} />}</View>
+      )}
+      {task && <ItemTask {...task} onTask={setTask} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  listing: { flex: 1 },
+  // The last row scrolls clear of the Record button.
+  rows: { paddingBottom: size.row + space.xxl }
+})

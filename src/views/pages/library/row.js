@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { Icon } from '@components/icon'
+import { RowTouchable, SwipeRow } from '@components/swipe-row'
+import { Text } from '@components/text'
+import { colors, size, space } from '@styles'
+import { TASKS } from './item-task'
+
+const SWIPE_TASKS = ['move', 'delete']
+
+/** A folder or a recording. `children` go under its `name`, and `details` says the same to a screen reader. */
+export function Row ({ item, name, details, picture, path, active, onOpen, onTask, children }) {
+  const { t } = useTranslation()
+
+  function begin (kind) {
+    Keyboard.dismiss()
+    onTask({ kind, item })
+  }
+
+  const actions = SWIPE_TASKS.map(kind => ({ ...TASKS[kind], label: t(`common.${kind}`), onPress: () => begin(kind) }))
+
+  return (
+    <View testID='library-row' style={styles.row}>
+      <SwipeRow id={item.recordingId ?? item.folderId} actions={actions}>
+        <View style={[styles.face, active && styles.active]}>
+          <RowTouchable label={[name, ...details, path].filter(Boolean).join(', ')} aria-current={active} style={styles.open} onPress={onOpen} once>
+            {picture}
+            <View style={styles.words}>
+              <Text variant='label' numberOfLines={2}>{name}</Text>
+              {children}
+              {path && <Text variant='caption' color='muted' numberOfLines={2}>{path}</Text>}
+            </View>
+          </RowTouchable>
+          <RowTouchable label={t('library.actions', { name })} style={styles.more} onPress={() => begin()}>
+            <Icon name='more-vert' color='muted' />
+          </RowTouchable>
+        </View>
+      </SwipeRow>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  face: { flexDirection: 'row' },
+  active: { backgroundColor: colors.accentTint },
+  open: { flex: 1, minHeight: size.row, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingLeft: space.l, paddingVertical: space.s },
+  words: { flex: 1, gap: space.xxs },
+  more: { width: size.target, alignItems: 'center', justifyContent: 'center' }
+})

@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { IconButton } from '@components/button'
+import { Icon } from '@components/icon'
+import { colors, size, space, type } from '@styles'
+import { useBackKey } from '@views/hooks/use-back-key'
+
+// While there is a search, Back ends it and stays on the screen.
+function ClearButton ({ onClear }) {
+  const { t } = useTranslation()
+  useBackKey(onClear)
+  return <IconButton icon='close' color='muted' label={t('library.search.clear')} onPress={onClear} />
+}
+
+export function SearchBar ({ initial, onChange }) {
+  const { t } = useTranslation()
+  const field = useRef(null)
+  const [defaultValue] = useState(initial)
+  const [filled, setFilled] = useState(initial !== '')
+
+  function change (query) {
+    setFilled(query !== '')
+    onChange(query)
+  }
+
+  function clear () {
+    field.current.clear()
+    change('')
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Icon name='search' color='muted' />
+      <TextInput
+        ref={field}
+        aria-label={t('library.search.label')}
+        placeholder={t('library.search.hint')}
+        placeholderTextColor={colors.muted}
+        defaultValue={defaultValue}
+        autoCapitalize='none'
+        enterKeyHint='search'
+        onChangeText={change}
+        style={styles.field}
+      />
+      {filled && <ClearButton onClear={clear} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.xs, borderBottomWidth: size.hairline, borderColor: colors.hairline, backgroundColor: colors.field },
+  field: { ...type.body, flex: 1, minWidth: 0, minHeight: size.artwork, paddingHorizontal: space.m, paddingVertical: space.s, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' }
+})
