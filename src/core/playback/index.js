@@ -1,3 +1,7 @@
-export const playbackReducer = (state = {}) => state
-export const playbackSagas = []
-export const playheadReducer = (state = {}) => state
+export { playheadReducer } from './playhead-slice'
+export { playbackSagas } from './sagas'
+export { selectHeardPin, selectNextPin, selectOpenRecording, selectPlayback, selectPosition } from './selectors'
+export {
+  closeRequested, notesCopyRequested, pauseRequested, pinAddRequested, pinPlayRequested, playbackOpened, playbackReducer, playerLeft,
+  playerOpened, playRequested, scrubbed, seekRequested, skipRequested, stepRequested
+} from './slice'

@@ -1,2 +1,2 @@
-export const waveformsReducer = (state = {}) => state
-export const waveformsSagas = []
+export { waveformsSagas } from './sagas'
+export { selectWaveform, waveformsReducer } from './slice'

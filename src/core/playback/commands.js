@@ -1,0 +1,53 @@
+import { call, put, select } from 'redux-saga/effects'
+import { noteOpened } from '@core/notes'
+import { placePin, selectPin } from '@core/pins'
+import { selectSettings } from '@core/settings'
+import { selectNextPin, selectOpenRecording, selectPlayback, selectPreviousPin } from './selectors'
+import {
+  pauseRequested, pinAddRequested, pinPlayRequested, playbackChanged, playerLeft, playRequested, seekRequested, skipRequested, stepRequested
+} from './slice'
+import { currentPosition, isAtEnd, jump, pause, play, storePosition } from './transport'
+
+// Each takes the action's payload and the open recording's id.
+const responses = {
+  [pauseRequested.type]: pause,
+  [playerLeft.type]: storePosition,
+  [seekRequested.type]: positionMs => jump(positionMs),
+
+  * [playRequested.type] () {
+    if (yield call(isAtEnd)) yield call(jump, 0)
+    yield call(play)
+  },
+
+  * [skipRequested.type] (direction) {
+    const { skipSeconds } = yield select(selectSettings)
+    yield call(jump, (yield call(currentPosition)) + direction * skipSeconds * 1000)
+  },
+
+  * [stepRequested.type] (direction) {
+    const pin = yield select(direction > 0 ? selectNextPin : selectPreviousPin)
+    if (pin || direction < 0) yield call(jump, pin?.offsetMs ?? 0, pin?.id)
+  },
+
+  * [pinPlayRequested.type] ({ pinId, leadMs = 0 }, recordingId) {
+    const pin = yield select(selectPin, recordingId, pinId)
+    if (!pin) return
+    yield call(jump, pin.offsetMs - leadMs, pinId)
+    if (!(yield call(isAtEnd))) yield call(play)
+  },
+
+  * [pinAddRequested.type] (_, recordingId) {
+    const pin = yield call(placePin, recordingId, yield call(currentPosition))
+    if (!pin || (yield select(selectPlayback)).recordingId !== recordingId) return
+    yield put(playbackChanged({ cuedPinId: pin.id }))
+    yield put(noteOpened({ recordingId, pinId: pin.id }))
+  }
+}
+
+export const isCommand = ({ type }) => type in responses
+
+/** A command with no recording open does nothing. */
+export function * obey ({ type, payload }) {
+  const recording = yield select(selectOpenRecording)
+  if (recording) yield call(responses[type], payload, recording.id)
+}

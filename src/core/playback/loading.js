@@ -1,0 +1,61 @@
+import { call, cancel, fork, getContext, put, select, spawn, take } from 'redux-saga/effects'
+import { selectIsCapturing } from '@core/capture'
+import { loadPins, offsetWithin, selectPin } from '@core/pins'
+import { inspectFile, isLive, selectRecording } from '@core/recordings'
+import { selectSettings } from '@core/settings'
+import { selectOpenRecording, selectPlayback, selectPosition } from './selectors'
+import { playbackChanged, playbackClosed, playbackOpened } from './slice'
+import { fail, jump, pause, sound, storePosition } from './transport'
+
+// Ends by catching the speaker up with whatever the user asked for meanwhile.
+function * load () {
+  const { speaker } = yield getContext('device')
+  const { fileUri } = yield select(selectOpenRecording)
+  try {
+    const { sizeBytes, layout } = yield call(inspectFile, fileUri)
+    if (sizeBytes === null) {
+      yield call(speaker.release)
+      return yield put(playbackChanged({ status: 'missing', playing: false, started: false }))
+    }
+    yield call(speaker.load, { path: fileUri, layout })
+  } catch (error) {
+    return yield call(fail, error)
+  }
+  speaker.setSpeed((yield select(selectSettings)).lastSpeed)
+  speaker.seek(yield select(selectPosition))
+  yield put(playbackChanged({ status: 'ready' }))
+  if ((yield select(selectPlayback)).playing) yield spawn(sound)
+}
+
+/** Loads the open recording whenever its status turns to 'loading', and drops a load that is no longer wanted. */
+export function * keepLoaded () {
+  let task = null
+  while (true) {
+    const action = yield take([playbackOpened.match, playbackClosed.match, playbackChanged.match])
+    if (!playbackChanged.match(action)) task = yield cancel(task ?? [])
+    else if (action.payload.status === 'loading' && !task?.isRunning()) task = yield fork(load)
+  }
+}
+
+export function * close () {
+  const { speaker } = yield getContext('device')
+  if (!(yield select(selectPlayback)).recordingId) return
+  yield call(storePosition)
+  yield put(playbackClosed())
+  yield call(speaker.release)
+}
+
+export function * open ({ payload: { recordingId, pinId } }) {
+  const recording = yield select(selectRecording, recordingId)
+  if (!recording || isLive(recording)) return
+  const switching = (yield select(selectPlayback)).recordingId !== recordingId
+  if (switching || pinId) yield call(pause)
+  if (switching) yield put(playbackOpened({ recordingId, positionMs: offsetWithin(recording, recording.positionMs ?? 0) }))
+  const { status, jumps } = yield select(selectPlayback)
+  if (status !== 'ready' && !(yield select(selectIsCapturing))) yield put(playbackChanged({ status: 'loading' }))
+
+  yield call(loadPins, [recordingId])
+  const pin = yield select(selectPin, recordingId, pinId)
+  const now = yield select(selectPlayback)
+  if (pin && now.recordingId === recordingId && now.jumps === jumps) yield call(jump, pin.offsetMs, pinId)
+}

@@ -1,0 +1,63 @@
+import { createAction, createSlice } from '@reduxjs/toolkit'
+
+/** `{ recordingId, pinId? }`. Whatever else was playing stops. */
+export const playerOpened = createAction('playback/playerOpened')
+export const playerLeft = createAction('playback/playerLeft')
+export const playRequested = createAction('playback/playRequested')
+export const pauseRequested = createAction('playback/pauseRequested')
+export const closeRequested = createAction('playback/closeRequested')
+
+/** A position. It ends a scrub. */
+export const seekRequested = createAction('playback/seekRequested')
+
+/** 1 or -1, for the skip interval forward or back. */
+export const skipRequested = createAction('playback/skipRequested')
+
+/** 1 or -1, for the next pin or the previous one. */
+export const stepRequested = createAction('playback/stepRequested')
+
+/** `{ pinId, leadMs? }`. Plays from the pin, or from that long before it. */
+export const pinPlayRequested = createAction('playback/pinPlayRequested')
+export const pinAddRequested = createAction('playback/pinAddRequested')
+
+/** A recording's id. */
+export const notesCopyRequested = createAction('playback/notesCopyRequested')
+
+const closed = {
+  recordingId: null,
+  // Of the audio in the speaker: 'unloaded', 'loading', 'ready', 'missing' or 'failed'.
+  status: 'unloaded',
+  reason: null,
+  // What the user wants. While the audio loads, the speaker has yet to follow.
+  playing: false,
+  // It has been played since it was opened.
+  started: false,
+  // A finger holds the playhead.
+  scrubbing: false,
+  // The pin that the user last went to. It counts as being heard until the playhead reaches a later one.
+  cuedPinId: null,
+  // How many times the user has moved the playhead.
+  jumps: 0
+}
+
+const slice = createSlice({
+  name: 'playback',
+  initialState: closed,
+  reducers: {
+    /** `{ recordingId, positionMs }` */
+    playbackOpened: (_, { payload: { recordingId } }) => ({ ...closed, recordingId }),
+    playbackClosed: () => closed,
+    playbackChanged: (state, { payload }) => { Object.assign(state, payload) },
+    /** `{ positionMs, pinId? }` */
+    jumped (state, { payload: { pinId = null } }) {
+      Object.assign(state, { scrubbing: false, cuedPinId: pinId, jumps: state.jumps + 1 })
+    },
+    /** The position under the finger. The sound stays where it is until `seekRequested`. */
+    scrubbed (state) {
+      Object.assign(state, { scrubbing: true, cuedPinId: null })
+    }
+  }
+})
+
+export const { playbackOpened, playbackClosed, playbackChanged, jumped, scrubbed } = slice.actions
+export const playbackReducer = slice.reducer

@@ -1,0 +1,49 @@
+import { buffers, eventChannel } from 'redux-saga'
+import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+import { offsetWithin } from '@core/pins'
+import { playheadMoved } from './playhead-slice'
+import { selectOpenRecording, selectPlayback } from './selectors'
+import { pauseRequested, playbackChanged, playRequested, seekRequested, skipRequested, stepRequested } from './slice'
+import { fail, pause, storePosition } from './transport'
+
+const REMOTE = {
+  play: () => playRequested(),
+  pause: () => pauseRequested(),
+  skipBack: () => skipRequested(-1),
+  skipForward: () => skipRequested(1),
+  previousPin: () => stepRequested(-1),
+  nextPin: () => stepRequested(1),
+  seek: seekRequested
+}
+
+const responses = {
+  paused: pause,
+  failed: ({ error }) => fail(error),
+
+  * position ({ positionMs }) {
+    const { playing, scrubbing } = yield select(selectPlayback)
+    if (playing && !scrubbing) yield put(playheadMoved(offsetWithin(yield select(selectOpenRecording), positionMs)))
+  },
+
+  * ended () {
+    yield put(playbackChanged({ playing: false }))
+    if ((yield select(selectPlayback)).scrubbing) return
+    yield put(playheadMoved((yield select(selectOpenRecording)).durationMs))
+    yield call(storePosition)
+  }
+}
+
+// Until the open recording is ready, the speaker can only be speaking of the one before.
+function * hear (event) {
+  if (event.type === 'remote') yield put(REMOTE[event.command](event.positionMs))
+  else if ((yield select(selectPlayback)).status === 'ready' && (yield select(selectOpenRecording))) yield call(responses[event.type], event)
+}
+
+export function * listenToSpeaker () {
+  const { speaker } = yield getContext('device')
+  const events = eventChannel(emit => {
+    speaker.listen(emit)
+    return () => {}
+  }, buffers.expanding())
+  yield takeEvery(events, hear)
+}

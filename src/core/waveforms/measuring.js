@@ -1,0 +1,56 @@
+import { call, getContext, put, select } from 'redux-saga/effects'
+import { inTurn, peaksPath, selectRecording } from '@core/recordings'
+import { toSamples } from '@formats/pcm'
+import { PEAK_MS, createPeakMeter } from '@formats/peaks'
+import { peaksFound, selectWaveform } from './slice'
+
+const PEAKS_A_SECOND = 1000 / PEAK_MS
+const BATCH_BYTES = 1024 * 1024
+const REDRAW_MS = 250
+
+export const peakCountIn = ({ frames, sampleRate }) => Math.ceil(frames * PEAKS_A_SECOND / sampleRate)
+
+function * store (recordingId, peaks, position) {
+  const { files } = yield getContext('device')
+  if (!(yield select(selectRecording, recordingId))) return false
+  try {
+    yield call(files.write, peaksPath(recordingId), peaks, position)
+    yield call(files.close, peaksPath(recordingId))
+    return (yield call(files.size, peaksPath(recordingId))) >= position + peaks.length
+  } catch {
+    return false
+  }
+}
+
+/**
+ * Works out the peaks that follow the `known` ones, for as long as the recording is the one opened last, and adds them
+ * to its peaks file. Batches are whole seconds, so that one started anywhere measures the same samples as a single pass.
+ */
+export function * measure ({ id, fileUri }, layout, known) {
+  const { files } = yield getContext('device')
+  const { sampleRate, frameBytes, dataOffset, frames } = layout
+  const batchSeconds = Math.ceil(BATCH_BYTES / (sampleRate * frameBytes))
+  const peaks = new Uint8Array(peakCountIn(layout))
+  peaks.set(known)
+  let storing = true
+  let drawnAt = 0
+
+  for (let second = Math.floor(known.length / PEAKS_A_SECOND); second * sampleRate < frames; second += batchSeconds) {
+    if ((yield select(selectWaveform)).recordingId !== id || !(yield select(selectRecording, id))) return
+    const first = second * sampleRate
+    const bytes = yield call(files.read, fileUri, dataOffset + first * frameBytes, Math.min(batchSeconds * sampleRate, frames - first) * frameBytes)
+    const from = second * PEAKS_A_SECOND
+    const to = Math.min(peaks.length, from + batchSeconds * PEAKS_A_SECOND)
+    let at = from
+    const meter = createPeakMeter(layout, peak => { peaks[at++] = peak })
+    meter.add(toSamples(bytes, layout))
+    meter.end()
+
+    // After a failed write the rest stays in memory: a later one would leave a gap that reads as silence.
+    storing &&= yield call(inTurn, id, store, id, peaks.slice(from, to), from)
+    if (to === peaks.length || Math.abs(Date.now() - drawnAt) >= REDRAW_MS) {
+      drawnAt = Date.now()
+      yield put(peaksFound({ recordingId: id, peaks: peaks.subarray(0, to) }))
+    }
+  }
+}

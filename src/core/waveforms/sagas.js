@@ -1,0 +1,34 @@
+import { buffers } from 'redux-saga'
+import { actionChannel, call, getContext, put, select, take } from 'redux-saga/effects'
+import { playbackOpened } from '@core/playback'
+import { inspectFile, peaksPath, selectRecording } from '@core/recordings'
+import { peakCountOf } from '@formats/waveform'
+import { measure, peakCountIn } from './measuring'
+import { peaksFound, selectWaveform } from './slice'
+
+function * findPeaks (recording) {
+  const { files } = yield getContext('device')
+  const wanted = peakCountOf(recording.durationMs)
+  const known = yield files.read(peaksPath(recording.id), 0, wanted).catch(() => new Uint8Array(0))
+  if (known.length) yield put(peaksFound({ recordingId: recording.id, peaks: known }))
+  if (known.length === wanted) return
+  const { layout } = yield call(inspectFile, recording.fileUri)
+  if (layout && known.length < peakCountIn(layout)) yield call(measure, recording, layout, known)
+}
+
+// One at a time and never cancelled, so that no write is under way outside its turn.
+function * followOpenings () {
+  const openings = yield actionChannel(playbackOpened.match, buffers.sliding(1))
+  while (true) {
+    const { recordingId } = (yield take(openings)).payload
+    const recording = yield select(selectRecording, recordingId)
+    try {
+      if (recording) yield call(findPeaks, recording)
+    } catch {
+      // The audio cannot be read, which playback reports. The next opening goes on from here.
+    }
+    if (!(yield select(selectWaveform)).peaks) yield put(peaksFound({ recordingId, peaks: null }))
+  }
+}
+
+export const waveformsSagas = [followOpenings]
