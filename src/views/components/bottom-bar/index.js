@@ -1,1 +1,85 @@
-export const BottomBar = () => null
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+import { Artwork } from '@components/artwork'
+import { IconButton } from '@components/button'
+import { Icon } from '@components/icon'
+import { PlayButton } from '@components/play-button'
+import { Text } from '@components/text'
+import { Touchable } from '@components/touchable'
+import { pinTapped, selectCapture, selectMeter } from '@core/capture'
+import { selectPinCount } from '@core/pins'
+import { closeRequested, selectOpenRecording, selectPlayback, selectPosition } from '@core/playback'
+import { selectRecording } from '@core/recordings'
+import { formatClock } from '@formats/clock'
+import { colors, size, space } from '@styles'
+import { paths } from '@views/paths'
+
+const PICTURE = size.target - space.xs
+
+function Bar ({ title, detail, picture, to, children }) {
+  const { t } = useTranslation()
+  const navigate = useNavigate()
+  return (
+    <View testID='bottom-bar' style={styles.bar}>
+      <Touchable label={t('player.bar.open', { title })} style={styles.summary} onPress={() => navigate(to)} once>
+        {picture}
+        <View style={styles.words}>
+          <Text variant='label' numberOfLines={1}>{title}</Text>
+          <Text variant='timeSmall' color='muted'>{detail}</Text>
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  )
+}
+
+function Progress ({ durationMs }) {
+  const percent = useSelector(state => durationMs && Math.round(selectPosition(state) / durationMs * 400) / 4)
+  return <View style={[styles.progress, { width: `${percent}%` }]} />
+}
+
+function PlayingBar ({ recording: { id, title, imageUri, durationMs } }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const time = useSelector(state => formatClock(selectPosition(state)))
+  return (
+    <Bar title={title} detail={`${time} / ${formatClock(durationMs)}`} picture={<Artwork imageUri={imageUri} side={PICTURE} />} to={paths.player(id)}>
+      <PlayButton />
+      <IconButton icon='close' color='muted' label={t('player.bar.close')} onPress={() => dispatch(closeRequested())} once />
+      <Progress durationMs={durationMs} />
+    </Bar>
+  )
+}
+
+function RecordingBar ({ recording: { id, title } }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { phase } = useSelector(selectCapture)
+  const time = useSelector(state => formatClock(selectMeter(state).elapsedMs))
+  const count = useSelector(state => selectPinCount(state, id))
+  const detail = [time, phase !== 'recording' && t(`capture.${phase}`), count > 0 && t('player.bar.pins', { count })].filter(Boolean).join(' · ')
+  const picture = <View style={styles.lamp}><Icon name={phase === 'paused' ? 'pause' : 'mic'} color='accent' /></View>
+  return (
+    <Bar title={title} detail={detail} picture={picture} to={paths.recorder}>
+      <IconButton icon='push-pin' color='accent' label={t('capture.pin')} onPress={() => dispatch(pinTapped({ openNote: false }))} />
+    </Bar>
+  )
+}
+
+/** What is being recorded, or else what has been playing. A tap returns to it. */
+export function BottomBar () {
+  const live = useSelector(state => selectRecording(state, selectCapture(state).recordingId))
+  const played = useSelector(state => selectPlayback(state).started ? selectOpenRecording(state) : null)
+  if (live) return <RecordingBar recording={live} />
+  return played ? <PlayingBar recording={played} /> : null
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs, borderTopWidth: size.hairline, borderColor: colors.hairline, backgroundColor: colors.bar },
+  summary: { flex: 1, minHeight: size.bar, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingLeft: space.l, paddingVertical: space.xs },
+  words: { flex: 1 },
+  lamp: { width: PICTURE, height: PICTURE, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentTint },
+  progress: { position: 'absolute', top: -size.hairline, left: 0, height: space.xxs, backgroundColor: colors.accent }
+})

@@ -1,1 +1,56 @@
-export const PinList = () => null
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useMemo } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { Text } from '@components/text'
+import { selectCapture } from '@core/capture'
+import { selectPins, selectPinsLoaded } from '@core/pins'
+import { selectHeardPin, selectPlayback } from '@core/playback'
+import { size, space } from '@styles'
+import { PinRow } from './row'
+import { useFollow } from './use-follow'
+
+const keyOf = pin => pin.id
+const newestOf = pins => pins.reduce((newest, pin) => pin.createdAt > newest.createdAt ? pin : newest)
+
+function Rows ({ pins, live }) {
+  const heardId = useSelector(state => live ? undefined : selectHeardPin(state)?.id)
+  const { jumps, scrubbing } = useSelector(selectPlayback)
+  const newestId = useMemo(() => live && newestOf(pins).id, [live, pins])
+  const { followedId, listProps } = useFollow(live ? { pins, wantedId: newestId, jumps: newestId } : { pins, wantedId: heardId, jumps, held: scrubbing })
+  const openId = live ? undefined : followedId
+
+  const renderItem = useCallback(
+    ({ item }) => <PinRow pin={item} plays={!live} marked={item.id === heardId} open={item.id === openId} />,
+    [live, heardId, openId]
+  )
+  return <FlashList data={pins} keyExtractor={keyOf} renderItem={renderItem} contentContainerStyle={styles.rows} nestedScrollEnabled {...listProps} />
+}
+
+/**
+ * Fills the room that is left with a recording's pins. On the Player it follows the pin being heard, and shows that one whole.
+ * While the recording runs it follows the newest.
+ */
+export function PinList ({ recordingId, emptyText }) {
+  const pins = useSelector(state => selectPins(state, recordingId))
+  const loaded = useSelector(state => selectPinsLoaded(state, recordingId))
+  const live = useSelector(state => selectCapture(state).recordingId === recordingId)
+  return (
+    <View style={styles.room}>
+      <View style={StyleSheet.absoluteFill}>
+        {pins.length > 0 && <Rows key={recordingId} pins={pins} live={live} />}
+        {pins.length === 0 && loaded && (
+          <ScrollView contentContainerStyle={styles.empty} nestedScrollEnabled><Text color='muted' style={styles.words}>{emptyText}</Text></ScrollView>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  // Lets the last row scroll clear of a snackbar.
+  rows: { paddingBottom: size.bar },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxl, paddingVertical: space.s },
+  words: { textAlign: 'center' }
+})

@@ -1,1 +1,5 @@
-export const LiveStrip = () => null
+export { BAR_STEP, Bars } from './bars'
+export { LiveStrip } from './live-strip'
+export { Marker } from './marker'
+export { Strip } from './strip'
+export { POINTS_A_MS } from './tile'

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next'
+import { Image, StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { Badge } from '@components/badge'
+import { Text } from '@components/text'
+import { selectDraft, selectEditor, selectNoteText } from '@core/notes'
+import { formatClock } from '@formats/clock'
+import { cutTo } from '@formats/text'
+import { colors, radius, size, space } from '@styles'
+import { useFileUri } from '@views/hooks/use-file-uri'
+
+// More than two lines can hold at any width.
+const EXCERPT_LENGTH = 240
+
+function Drawing ({ path, style }) {
+  const { t } = useTranslation()
+  const uri = useFileUri(path)
+  return (
+    <View style={[styles.drawing, style]}>
+      {uri && <Image testID='pin-drawing' aria-label={t('pins.drawing')} source={{ uri }} resizeMode='contain' style={styles.picture} />}
+    </View>
+  )
+}
+
+/** A pin's time with an excerpt and a thumbnail, or with its `whole` text and drawing. */
+export function Note ({ pin, marked, whole }) {
+  const { t } = useTranslation()
+  const text = useSelector(state => selectNoteText(state, pin)).trim()
+  const unsaved = useSelector(state => Boolean(selectDraft(state, pin.id)) && selectEditor(state)?.pinId !== pin.id)
+  return (
+    <>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant='time' color={marked ? 'accentText' : 'muted'}>{formatClock(pin.offsetMs)}</Text>
+          {unsaved && <Badge>{t('pins.draft')}</Badge>}
+        </View>
+        {text !== '' && <Text numberOfLines={whole ? undefined : 2}>{whole ? text : cutTo(text, EXCERPT_LENGTH).replace(/\s*\n\s*/g, ' ')}</Text>}
+        {text === '' && !pin.drawingUri && <Text color='muted'>{t('pins.noNote')}</Text>}
+        {whole && pin.drawingUri && <Drawing path={pin.drawingUri} style={styles.large} />}
+      </View>
+      {!whole && pin.drawingUri && <Drawing path={pin.drawingUri} style={styles.small} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  drawing: { aspectRatio: 3 / 2, overflow: 'hidden', borderWidth: size.hairline, borderColor: colors.outline, borderRadius: radius.s, backgroundColor: colors.ground },
+  small: { width: size.row },
+  large: { width: '100%', maxWidth: size.menu + size.artwork, marginTop: space.s },
+  picture: { flex: 1 }
+})

@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch, useSelector, useStore } from 'react-redux'
+import { POINTS_A_MS, Strip } from '@components/wave-strip'
+import { seekRequested, selectPlayback, selectPosition } from '@core/playback'
+import { PEAK_MS } from '@formats/peaks'
+import { ceilingOf } from '@formats/waveform'
+import { Scrubber } from './scrubber'
+
+const toTenths = ms => Math.round(ms / PEAK_MS) * PEAK_MS
+
+function MovingStrip ({ peaks, ...props }) {
+  const positionMs = useSelector(selectPosition)
+  const running = useSelector(state => selectPlayback(state).playing && !selectPlayback(state).scrubbing)
+  const ceiling = useMemo(() => ceilingOf(peaks ?? []), [peaks])
+  return <Strip positionMs={positionMs} running={running} heightAt={index => (peaks?.[index] ?? 0) / ceiling} {...props} />
+}
+
+/** The strip around the playhead. It is dragged like a tape, a tenth of a second at a time. */
+export function CloseUp ({ durationMs, peaks, pins, style }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const store = useStore()
+  const [width, setWidth] = useState(0)
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Scrubber
+        label={t('player.finePosition')}
+        durationMs={durationMs}
+        stepMs={PEAK_MS}
+        positionAt={({ dx, startMs }) => toTenths(startMs - dx / POINTS_A_MS)}
+        onTap={({ x }) => dispatch(seekRequested(toTenths(selectPosition(store.getState()) + (x - width / 2) / POINTS_A_MS)))}
+      >
+        <MovingStrip endMs={durationMs} peaks={peaks} pins={pins} style={style} />
+      </Scrubber>
+    </View>
+  )
+}

@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch } from 'react-redux'
+import { Marker } from '@components/wave-strip'
+import { pinPlayRequested, seekRequested } from '@core/playback'
+import { clamp } from '@formats/clock'
+import { markersOf } from '@formats/pin-times'
+import { colors, size, space } from '@styles'
+import { Scrubber } from './scrubber'
+import { Track } from './track'
+
+const MARGIN = space.l
+const MARKER_BOX = size.row * 2
+
+// A hundred key presses cross any recording.
+const stepFor = durationMs => Math.max(1, Math.round(durationMs / 100 / 1000)) * 1000
+
+/** The whole recording with its pins. A tap on a marker plays from its first pin; a tap or a drag elsewhere seeks. */
+export function Overview ({ durationMs, peaks, pins }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [width, setWidth] = useState(0)
+  const [widest, setWidest] = useState(null)
+  const msAt = x => (x - MARGIN) / width * durationMs
+
+  const markers = useMemo(() => {
+    if (!width || !widest) return []
+    return markersOf(pins, (widest.width + space.xxs) / width * durationMs)
+      .map(marker => ({ ...marker, x: durationMs && Math.min(1, marker.offsetMs / durationMs) * width }))
+  }, [pins, durationMs, width, widest])
+
+  function handleTap ({ x, y }) {
+    const distanceTo = marker => Math.abs(marker.x + MARGIN - x)
+    const [nearest] = markers.filter(marker => distanceTo(marker) <= size.target / 2).sort((a, b) => distanceTo(a) - distanceTo(b))
+    const onMarker = nearest && y <= space.s + widest.height + space.xs
+    dispatch(onMarker ? pinPlayRequested({ pinId: nearest.pinId }) : seekRequested(msAt(x)))
+  }
+
+  // The unseen marker is as wide as any can be. It sets the row's height and the gap, at any text size.
+  return (
+    <Scrubber label={t('player.position')} durationMs={durationMs} stepMs={stepFor(durationMs)} positionAt={({ x }) => msAt(x)} onTap={handleTap} style={styles.overview}>
+      <View aria-hidden pointerEvents='none' onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View style={styles.unseen}>
+          <Marker count={'0'.repeat(String(pins.length).length)} onLayout={({ nativeEvent }) => setWidest(nativeEvent.layout)} />
+        </View>
+        <Track durationMs={durationMs} peaks={peaks} width={width} />
+        {markers.map(({ pinId, x, count }) => (
+          <View key={pinId} style={[styles.pin, { left: clamp(x, widest.width / 2 - MARGIN, width + MARGIN - widest.width / 2) - MARKER_BOX / 2 }]}>
+            <Marker testID='pin-marker' count={count} />
+            <View style={styles.needle} />
+          </View>
+        ))}
+      </View>
+    </Scrubber>
+  )
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingTop: space.s, paddingBottom: space.xs, paddingHorizontal: MARGIN },
+  unseen: { alignSelf: 'flex-start', marginBottom: space.xs, opacity: 0 },
+  pin: { position: 'absolute', top: 0, width: MARKER_BOX, alignItems: 'center' },
+  needle: { width: size.hairline, height: space.s, backgroundColor: colors.dark }
+})

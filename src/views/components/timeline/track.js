@@ -1,0 +1,41 @@
+import { memo, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { BAR_STEP, Bars } from '@components/wave-strip'
+import { selectPosition } from '@core/playback'
+import { overviewOf, peakCountOf } from '@formats/waveform'
+import { colors, radius, size, space } from '@styles'
+
+const Shape = memo(function Shape ({ heights, color, width }) {
+  return heights ? <Bars heights={heights} color={color} style={[styles.bars, { width }]} /> : <View style={[styles.pill, { width, backgroundColor: colors[color] }]} />
+})
+
+// Drawn again only when the playhead reaches another point, and then without its children.
+function Played ({ durationMs, width, children }) {
+  const x = useSelector(state => durationMs && Math.round(selectPosition(state) / durationMs * width))
+  return (
+    <>
+      <View style={[styles.played, { width: x }]}>{children}</View>
+      <View style={[styles.playhead, { left: x - size.hairline }]} />
+    </>
+  )
+}
+
+/** The whole recording, filled with accent up to the playhead: its waveform, or a plain pill where there are no `peaks`. */
+export function Track ({ durationMs, peaks, width }) {
+  const heights = useMemo(() => peaks && width ? overviewOf(peaks, peakCountOf(durationMs), Math.round(width / BAR_STEP)) : null, [peaks, durationMs, width])
+  return (
+    <View testID={heights ? 'waveform' : undefined} style={styles.track}>
+      <Shape heights={heights} color='track' width={width} />
+      <Played durationMs={durationMs} width={width}><Shape heights={heights} color='accent' width={width} /></Played>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { height: space.xxl, justifyContent: 'center' },
+  bars: { flex: 1 },
+  pill: { height: space.xs + space.xxs, borderRadius: radius.round },
+  played: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center', overflow: 'hidden' },
+  playhead: { position: 'absolute', top: -space.xxs, bottom: -space.xxs, width: space.xxs, borderRadius: radius.round, backgroundColor: colors.accentText }
+})

@@ -1,0 +1,13 @@
+import { useSelector } from 'react-redux'
+import { selectCapture, selectMeter } from '@core/capture'
+import { selectPins } from '@core/pins'
+import { FULL_PEAK } from '@formats/waveform'
+import { Strip } from './strip'
+
+/** The last seconds of the running recording, with their pins. */
+export function LiveStrip ({ style }) {
+  const { elapsedMs, peaks, firstPeak } = useSelector(selectMeter)
+  const pins = useSelector(state => selectPins(state, selectCapture(state).recordingId))
+  // Readings come twenty times a second, which is smooth enough without a glide.
+  return <Strip positionMs={elapsedMs} endMs={elapsedMs} heightAt={index => (peaks[index - firstPeak] ?? 0) / FULL_PEAK} pins={pins} style={style} />
+}

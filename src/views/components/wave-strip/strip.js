@@ -1,0 +1,65 @@
+import { useLayoutEffect, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated'
+import { PEAK_MS } from '@formats/peaks'
+import { colors, size, space } from '@styles'
+import { BarsTile, POINTS_A_MS, RulerTile, TILE_MS } from './tile'
+
+const GLIDE = { duration: 100, easing: Easing.linear }
+const LONGEST_GLIDE_MS = 600
+
+// Positions arrive about ten times a second. While `running`, the strip glides between them; a jump is followed at once.
+function useCentre (positionMs, running) {
+  const centreMs = useSharedValue(positionMs)
+  const last = useRef(positionMs)
+  useLayoutEffect(() => {
+    const step = positionMs - last.current
+    last.current = positionMs
+    centreMs.value = running && step > 0 && step < LONGEST_GLIDE_MS ? withTiming(positionMs, GLIDE) : positionMs
+  }, [centreMs, positionMs, running])
+  return centreMs
+}
+
+function tilesOver (fromMs, toMs) {
+  const starts = []
+  for (let ms = Math.max(0, Math.floor(fromMs / TILE_MS)) * TILE_MS; ms <= toMs; ms += TILE_MS) starts.push(ms)
+  return starts
+}
+
+/**
+ * The seconds around `positionMs`, one bar for each tenth, sliding under a fixed playhead. The audio ends at `endMs`.
+ * `heightAt(index)` gives a peak's height from 0 to 1. Only what is in view is drawn, whatever the length.
+ */
+export function Strip ({ positionMs, endMs, running, heightAt, pins, style }) {
+  const [half, setHalf] = useState(0)
+  const centreMs = useCentre(positionMs, running)
+  const reachMs = half / POINTS_A_MS + LONGEST_GLIDE_MS
+  const lastMs = Math.min(endMs, positionMs + reachMs)
+
+  const barsOver = (firstMs, toMs, color, origin) => tilesOver(firstMs, toMs).map(fromMs => {
+    const length = Math.ceil(Math.min(TILE_MS, endMs - fromMs) / PEAK_MS)
+    const heights = Array.from({ length }, (_, index) => heightAt(fromMs / PEAK_MS + index))
+    return <BarsTile key={fromMs} {...{ fromMs, centreMs, origin, color, heights }} />
+  })
+
+  return (
+    <View aria-hidden pointerEvents='none' style={[styles.strip, style]} onLayout={({ nativeEvent }) => setHalf(nativeEvent.layout.width / 2)}>
+      {half > 0 && (
+        <>
+          <View style={styles.half}>{barsOver(positionMs - reachMs, Math.min(endMs, positionMs), 'accent', half)}</View>
+          <View style={styles.half}>{barsOver(positionMs - LONGEST_GLIDE_MS, lastMs, 'track', 0)}</View>
+          <View style={[styles.playhead, { left: half - size.hairline }]} />
+          {tilesOver(positionMs - reachMs, lastMs).map(fromMs => (
+            <RulerTile key={fromMs} origin={half} endMs={Math.min(endMs, fromMs + TILE_MS)} {...{ fromMs, centreMs, pins }} />
+          ))}
+        </>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { height: size.row + space.xxl, flexDirection: 'row', overflow: 'hidden', backgroundColor: colors.bar },
+  half: { flex: 1, marginTop: space.m, marginBottom: space.l + space.xs, overflow: 'hidden' },
+  playhead: { position: 'absolute', top: 0, bottom: 0, width: space.xxs, backgroundColor: colors.accentText }
+})

@@ -1,0 +1,60 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { shallowEqual } from 'react-redux'
+import { Text } from '@components/text'
+import { formatClock } from '@formats/clock'
+import { PEAK_MS } from '@formats/peaks'
+import { markersOf } from '@formats/pin-times'
+import { colors, size, space } from '@styles'
+import { BAR_STEP, Bars } from './bars'
+import { Marker } from './marker'
+
+export const POINTS_A_MS = BAR_STEP / PEAK_MS
+export const TILE_MS = 5000
+
+const SECOND_MS = 1000
+const MARKER_GAP_MS = size.icon / POINTS_A_MS
+const MARKER_BOX = size.row
+const SECONDS = Array.from({ length: TILE_MS / SECOND_MS }, (_, second) => second * SECOND_MS)
+
+// Each tile slides by itself, so no view is ever laid out hours away from the screen.
+function Sliding ({ fromMs, centreMs, origin, children }) {
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: origin + (fromMs - centreMs.value) * POINTS_A_MS }] }), [fromMs, centreMs, origin])
+  return <Animated.View style={[styles.tile, slide]}>{children}</Animated.View>
+}
+
+/** Five seconds of bars. It is drawn again only when they change. */
+export const BarsTile = memo(
+  function BarsTile ({ heights, color, ...place }) {
+    return <Sliding {...place}><Bars heights={heights} color={color} style={styles.bars} /></Sliding>
+  },
+  ({ heights: before, ...rest }, { heights, ...next }) => shallowEqual(rest, next) && shallowEqual(before, heights)
+)
+
+/** Five seconds of ruler, up to `endMs`, and their pins. */
+export const RulerTile = memo(function RulerTile ({ pins, endMs, ...place }) {
+  const { fromMs } = place
+  return (
+    <Sliding {...place}>
+      {SECONDS.filter(ms => fromMs + ms <= endMs).map(ms => <View key={ms} style={[styles.tick, ms === 0 && styles.longTick, { left: ms * POINTS_A_MS }]} />)}
+      <Text variant='timeSmall' color='muted' style={styles.time}>{formatClock(fromMs)}</Text>
+      {markersOf(pins, MARKER_GAP_MS, fromMs, fromMs + TILE_MS).map(({ pinId, offsetMs, count }) => (
+        <View key={pinId} style={[styles.pin, { left: (offsetMs - fromMs) * POINTS_A_MS - MARKER_BOX / 2 }]}>
+          <Marker testID='strip-marker' count={count} />
+          <View style={styles.needle} />
+        </View>
+      ))}
+    </Sliding>
+  )
+})
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute', top: 0, bottom: 0, left: 0, width: TILE_MS * POINTS_A_MS },
+  bars: { flex: 1 },
+  tick: { position: 'absolute', bottom: 0, width: size.hairline, height: space.xs, backgroundColor: colors.outline },
+  longTick: { height: space.l },
+  time: { position: 'absolute', bottom: space.xxs, left: space.xs },
+  pin: { position: 'absolute', top: space.xs, bottom: space.l, width: MARKER_BOX, alignItems: 'center' },
+  needle: { flex: 1, width: size.hairline, backgroundColor: colors.dark }
+})

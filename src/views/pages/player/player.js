@@ -1,0 +1,72 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { Artwork } from '@components/artwork'
+import { Button, IconButton } from '@components/button'
+import { Heading } from '@components/heading'
+import { NoteEditor } from '@components/note-editor'
+import { PinList } from '@components/pin-list'
+import { PlayButton } from '@components/play-button'
+import { Timeline } from '@components/timeline'
+import { Touchable } from '@components/touchable'
+import { selectEditor } from '@core/notes'
+import { selectPinCount } from '@core/pins'
+import { pinAddRequested } from '@core/playback'
+import { Page } from '@layouts/page'
+import { size } from '@styles'
+import { useGoBack } from '@views/hooks/use-go-back'
+import { Caution } from './caution'
+import { More } from './more'
+import { Title } from './title'
+import { Transport } from './transport'
+
+function PinsHeading ({ recordingId }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const count = useSelector(state => selectPinCount(state, recordingId))
+  return (
+    <Heading label={count ? t('player.pinsCounted', { count }) : t('player.pins')}>
+      <Button icon='push-pin' label={t('player.addPin')} style={styles.addPin} onPress={() => dispatch(pinAddRequested())} once />
+    </Heading>
+  )
+}
+
+// An open note takes the place of the controls, and Play moves to the top bar.
+// The content scrolls as a whole only when large text or a small screen would leave the list no room.
+export function Player ({ recording }) {
+  const { t } = useTranslation()
+  const goBack = useGoBack()
+  const editing = useSelector(state => Boolean(selectEditor(state)))
+  const [shown, setShown] = useState(null)
+
+  const title = (
+    <View style={styles.title}>
+      <Touchable label={t('player.image')} onPress={() => setShown('image')} once><Artwork imageUri={recording.imageUri} side={size.target} /></Touchable>
+      <Title recording={recording} />
+    </View>
+  )
+  const actions = editing ? <PlayButton iconSize={size.iconLarge} /> : <IconButton icon='more-vert' label={t('common.more')} onPress={() => setShown('menu')} once />
+
+  return (
+    <>
+      <Page title={title} onBack={goBack} actions={actions} footer={!editing && <Transport />}>
+        <ScrollView bounces={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+          <Caution recording={recording} />
+          <Timeline recording={recording} />
+          <PinsHeading recordingId={recording.id} />
+          <View style={styles.pins}><PinList recordingId={recording.id} emptyText={t('player.noPins')} /></View>
+        </ScrollView>
+      </Page>
+      <NoteEditor />
+      {shown && <More recordingId={recording.id} shown={shown} onShow={setShown} onMoved={goBack} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center' },
+  content: { flexGrow: 1 },
+  addPin: { flexShrink: 1, paddingRight: 0 },
+  pins: { flexGrow: 1, minHeight: 2 * size.row }
+})

@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { useDispatch, useStore } from 'react-redux'
+import { useCovered } from '@components/overlay'
+import { Text } from '@components/text'
+import { itemRenameRequested, selectNameProblem } from '@core/folders'
+import { MOST_TITLE_LENGTH } from '@core/recordings'
+import { colors, radius, size, space, type } from '@styles'
+
+/**
+ * The title, edited in place. The field lies unseen over it until it has the focus, and is uncontrolled, which leaves
+ * Japanese composition alone. Leaving the field or the page saves. A blank title is dropped; one too long stays to be shortened.
+ */
+export function Title ({ recording: { id, title } }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const store = useStore()
+  const covered = useCovered()
+  const typed = useRef(null)
+  const [editing, setEditing] = useState(false)
+  const [problem, setProblem] = useState(null)
+  const [edits, setEdits] = useState(0)
+
+  function save () {
+    if (typed.current !== null) dispatch(itemRenameRequested({ recordingId: id, name: typed.current }))
+    typed.current = null
+  }
+
+  function handleChange (text) {
+    typed.current = text
+    setProblem(selectNameProblem(store.getState(), { recordingId: id, name: text }))
+  }
+
+  function finish () {
+    save()
+    setEditing(false)
+    setProblem(null)
+    if (problem) setEdits(edits + 1)
+  }
+
+  useEffect(() => save, [])
+  useEffect(() => { if (covered && editing) finish() })
+
+  return (
+    <View style={styles.title}>
+      <View style={styles.box}>
+        <Text variant='label' role='heading' numberOfLines={2} style={editing && styles.unseen}>{title}</Text>
+        {!covered && (
+          <TextInput
+            key={`${edits} ${title}`}
+            aria-label={t('common.title')}
+            aria-invalid={Boolean(problem)}
+            defaultValue={title}
+            returnKeyType='done'
+            onFocus={() => setEditing(true)}
+            onChangeText={handleChange}
+            onBlur={() => problem !== 'tooLong' && finish()}
+            style={[styles.field, editing && styles.editing, problem && styles.wrong]}
+          />
+        )}
+      </View>
+      {problem && <Text role='alert' variant='caption' color='failureText' style={styles.problem}>{t(`common.name.${problem}`, { most: MOST_TITLE_LENGTH })}</Text>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, paddingVertical: space.xs },
+  box: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.s },
+  unseen: { opacity: 0 },
+  field: {
+    ...type.body, position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', paddingVertical: 0, paddingHorizontal: space.s, color: 'transparent'
+  },
+  editing: { color: colors.text, borderWidth: size.hairline, borderColor: colors.outline, borderRadius: radius.s, backgroundColor: colors.field },
+  wrong: { borderColor: colors.failure },
+  problem: { paddingHorizontal: space.s }
+})
