@@ -1,0 +1,98 @@
+const { createHash } = require('node:crypto')
+const cors = require('cors')
+const express = require('express')
+const { rateLimit } = require('express-rate-limit')
+const { isLoopback } = require('./addresses')
+const MEDIA_TYPES = require('./media-types.json')
+const { Refusal } = require('./refusal')
+const { openShelf } = require('./shelf')
+
+const KEY = /^[\w.~-]{32,128}$/
+const CHANGES_A_MINUTE = 120
+const READS_A_MINUTE = 600
+
+const LINK_HEADERS = {
+  'Cache-Control': 'private, no-cache',
+  'Content-Security-Policy': "default-src 'none'; media-src 'self'",
+  'X-Content-Type-Options': 'nosniff',
+  'X-Robots-Tag': 'noindex'
+}
+
+// A link ends in one of these names, which alone decides how its bytes are served.
+const UNKNOWN_NAME = 'recording'
+const TYPES_BY_NAME = new Map([
+  ...Object.entries(MEDIA_TYPES).map(([extension, type]) => [`recording.${extension}`, type]),
+  [UNKNOWN_NAME, 'application/octet-stream']
+])
+
+const gone = () => new Refusal(404, 'There is no such file. It may have expired or been deleted.')
+
+const limitTo = limit => rateLimit({
+  limit,
+  windowMs: 60 * 1000,
+  validate: false,
+  handler: (request, response, next) => next(new Refusal(429, 'Too many requests. Try again in a minute.'))
+})
+
+// A link shows only this hash, so it cannot be turned into the key that replaces or deletes the file.
+function idOf ({ params }) {
+  const key = params.key?.join('/') ?? ''
+  if (!KEY.test(key)) throw new Refusal(400, 'A key is 32 to 128 URL-safe characters.')
+  return createHash('sha256').update(key).digest('hex')
+}
+
+function answerFailure (error, request, response, next) {
+  if (response.headersSent || request.socket?.destroyed !== false) return response.destroy()
+  const refused = error.status < 500
+  if (!refused) console.error(error)
+  // Phones and browsers read no answer until they have sent everything.
+  request.resume()
+  response.removeHeader('Content-Disposition')
+  response.status(refused ? error.status : 500).type('json').json({ error: refused ? error.message : 'The media store could not do that.' })
+}
+
+function mediaRoutes (settings) {
+  const { folder, publicUrl, allowedOrigins } = settings
+  const shelf = openShelf(settings)
+
+  // Phones send no origin. A web page always does, so one from elsewhere cannot reach a store on this machine.
+  function checkOrigin (origin, answer) {
+    const allowed = !origin || isLoopback(origin) || allowedOrigins.includes(origin)
+    answer(allowed ? null : new Refusal(403, 'This web page may not use the media store.'), allowed)
+  }
+
+  async function upload (request, response) {
+    const id = idOf(request)
+    const expiresAt = await shelf.put(id, request, Number(request.get('Content-Length') ?? 0))
+    const name = [...TYPES_BY_NAME].find(([, type]) => request.is(type))?.[0] ?? UNKNOWN_NAME
+    response.json({ shareUrl: `${publicUrl ?? `${request.protocol}://${request.host}`}/s/${id}/${name}`, expiresAt })
+  }
+
+  function remove (request, response) {
+    if (!shelf.remove(idOf(request))) throw gone()
+    response.sendStatus(204)
+  }
+
+  function serve ({ params: { id, name } }, response) {
+    const type = TYPES_BY_NAME.get(name)
+    if (!type || !shelf.holds(id)) throw gone()
+    const isAudio = type.startsWith('audio/')
+    response.sendFile(id, {
+      root: folder,
+      headers: {
+        ...LINK_HEADERS,
+        'Content-Type': isAudio ? type : TYPES_BY_NAME.get(UNKNOWN_NAME),
+        'Content-Disposition': `${isAudio ? 'inline' : 'attachment'}; filename="${name}"`
+      }
+    })
+  }
+
+  return express.Router()
+    .use('/media', cors({ origin: checkOrigin, methods: ['PUT', 'DELETE'] }), limitTo(CHANGES_A_MINUTE))
+    .put('/media{/*key}', upload)
+    .delete('/media{/*key}', remove)
+    .get('/s/:id/:name', limitTo(READS_A_MINUTE), serve)
+    .use(answerFailure)
+}
+
+module.exports = { mediaRoutes }
