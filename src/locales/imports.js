@@ -1,3 +1,23 @@
-export const en = {}
+export const en = {
+  import: 'Import',
+  untitled: 'Imported audio',
+  copying: 'Importing “{{title}}”',
+  done: 'Imported “{{title}}”',
+  unsupported: 'Unsupported file',
+  noRoom: 'There is not enough space to import “{{title}}”. Free some and try again.',
+  tooLarge: '“{{title}}” is too large to import. The limit is 2 GB.',
+  failed: '“{{title}}” could not be imported: {{reason}}',
+  chooserFailed: 'The file could not be chosen: {{reason}}'
+}
 
-export const ja = {}
+export const ja = {
+  import: '読み込む',
+  untitled: '読み込んだ音声',
+  copying: '「{{title}}」を読み込み中',
+  done: '「{{title}}」を読み込みました',
+  unsupported: '対応していないファイルです',
+  noRoom: '空き容量が足りないため「{{title}}」を読み込めません。容量を空けてからお試しください。',
+  tooLarge: '「{{title}}」は大きすぎて読み込めません。上限は2 GBです。',
+  failed: '「{{title}}」を読み込めませんでした: {{reason}}',
+  chooserFailed: 'ファイルを選択できませんでした: {{reason}}'
+}

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider, useSelector } from 'react-redux'
+import { ImportNavigator } from '@components/imports'
 import { OverlayHost } from '@components/overlay'
 import { selectLaunch } from '@core/launch'
 import { Host as SpeakerHost } from '@device/speaker'
@@ -30,6 +31,7 @@ export function Root ({ store }) {
               <StatusBar barStyle='dark-content' />
               <Router>
                 <OverlayHost><Screens /></OverlayHost>
+                <ImportNavigator />
               </Router>
               <SpeakerHost />
             </KeyboardProvider>

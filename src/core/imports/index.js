@@ -1,2 +1,2 @@
-export const importsReducer = (state = {}) => state
-export const importsSagas = []
+export { importsSagas } from './sagas'
+export { importOpened, importTapped, importsReducer, selectImportProgress, selectImportToOpen } from './slice'

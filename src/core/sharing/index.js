@@ -1,2 +1,3 @@
-export const sharingReducer = (state = {}) => state
-export const sharingSagas = []
+export { describeOutgoing } from './outgoing'
+export { sharingSagas } from './sagas'
+export { selectPreparing, shareRequested, sharingReducer } from './slice'

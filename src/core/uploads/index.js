@@ -1,3 +1,3 @@
-export const uploadsReducer = (state = { jobs: {}, removals: {}, available: false }) => state
-export const uploadsSagas = []
-export const selectMediaStoreAvailable = state => state.uploads.available
+export { hasLiveLink } from './links'
+export { uploadsSagas } from './sagas'
+export { linkRequested, selectIsOnline, selectMediaStoreAvailable, selectSending, selectUploadJob, uploadsReducer } from './slice'

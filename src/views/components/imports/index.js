@@ -1,2 +1,40 @@
-export const ImportButton = () => null
-export const ImportStatus = () => null
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { useMatch, useNavigate } from 'react-router-native'
+import { IconButton } from '@components/button'
+import { Progress } from '@components/progress'
+import { importOpened, importTapped, selectImportProgress, selectImportToOpen } from '@core/imports'
+import { colors, space } from '@styles'
+import { paths } from '@views/paths'
+
+export function ImportButton () {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  return <IconButton icon='file-download' label={t('imports.import')} onPress={() => dispatch(importTapped())} once />
+}
+
+export function ImportStatus () {
+  const { t } = useTranslation()
+  const progress = useSelector(selectImportProgress)
+  return progress && <Progress label={t('imports.copying', { title: progress.title })} percent={progress.percent} style={styles.status} />
+}
+
+/** Opens the Player on a recording that has just been imported, in place of any Player that is open. */
+export function ImportNavigator () {
+  const dispatch = useDispatch()
+  const navigate = useNavigate()
+  const recordingId = useSelector(selectImportToOpen)
+  const replace = Boolean(useMatch(paths.player('*')))
+  useEffect(() => {
+    if (!recordingId) return
+    dispatch(importOpened())
+    navigate(paths.player(recordingId), { replace })
+  }, [dispatch, navigate, recordingId, replace])
+  return null
+}
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: space.l, paddingVertical: space.m, backgroundColor: colors.bar }
+})

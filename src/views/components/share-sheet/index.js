@@ -1,1 +1,35 @@
-export const ShareSheet = () => null
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import { Sheet, SheetOption } from '@components/sheet'
+import { selectRecording } from '@core/recordings'
+import { selectSettings } from '@core/settings'
+import { selectPreparing, shareRequested } from '@core/sharing'
+import { selectMediaStoreAvailable } from '@core/uploads'
+import { LinkOption } from './link-option'
+
+const ICONS = { app: 'open-in-new', drive: 'cloud-upload' }
+
+export function ShareSheet ({ recordingId, onDismiss }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const recording = useSelector(state => selectRecording(state, recordingId))
+  const preparing = useSelector(selectPreparing)
+  const offersLink = useSelector(state => selectMediaStoreAvailable(state) && selectSettings(state).cloudLinkEnabled)
+  if (!recording) return null
+
+  return (
+    <Sheet title={t('sharing.title')} onDismiss={onDismiss}>
+      {Object.entries(ICONS).map(([target, icon]) => (
+        <SheetOption
+          key={target}
+          icon={icon}
+          label={t(`sharing.${target}`)}
+          detail={preparing === target ? t('sharing.preparing') : null}
+          onPress={() => dispatch(shareRequested({ recordingId, target }))}
+          once
+        />
+      ))}
+      {offersLink && <LinkOption recording={recording} />}
+    </Sheet>
+  )
+}

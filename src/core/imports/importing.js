@@ -1,0 +1,80 @@
+import { nanoid } from '@reduxjs/toolkit'
+import { call, delay, getContext, put, race, select } from 'redux-saga/effects'
+import { selectFolder } from '@core/folders'
+import { tryCommit } from '@core/persistence'
+import {
+  MOST_FILE_BYTES, SPACE_FLOOR_BYTES, audioPath, describeAudio, inspectFile, newRecording, recordingAdded
+} from '@core/recordings'
+import { HEAD_BYTES, kindOf } from '@formats/file-kind'
+import { extensionOf } from '@formats/file-names'
+import { percentOf } from '@formats/percent'
+import { importProgressed } from './slice'
+
+export const CHECKING_FOLDER = 'cache/imports'
+
+const PROGRESS_EVERY_MS = 250
+
+function * sizeProblem (sizeBytes, bytesToWrite) {
+  const { files } = yield getContext('device')
+  if (sizeBytes > MOST_FILE_BYTES) return 'tooLarge'
+  return (yield call(files.freeSpace)) - bytesToWrite < SPACE_FLOOR_BYTES ? 'noRoom' : null
+}
+
+function * followCopy (path, { size }, title) {
+  const { files } = yield getContext('device')
+  while (true) {
+    yield delay(PROGRESS_EVERY_MS)
+    const copiedBytes = yield call(files.size, path)
+    if (size) yield put(importProgressed({ title, percent: percentOf(copiedBytes, size) }))
+  }
+}
+
+/** Returns why the file does not fit, or null once it is copied. A sender's word on the size is checked afterwards. */
+function * copyIn (file, path, title) {
+  const { files, incoming } = yield getContext('device')
+  const problem = yield call(sizeProblem, file.size ?? 0, file.size ?? 0)
+  if (problem) return problem
+  try {
+    yield race([call(incoming.copy, file, path), call(followCopy, path, file, title)])
+  } catch (error) {
+    if (yield call(sizeProblem, 0, 0)) return 'noRoom'
+    throw error
+  }
+  return yield call(sizeProblem, yield call(files.size, path), 0)
+}
+
+/** Moves the copy among the recordings if the player can decode it. Returns the fields that it gives, or null. */
+function * admit (id, copy, name) {
+  const { files } = yield getContext('device')
+  const { layout } = yield call(inspectFile, copy)
+  const kind = yield call(kindOf, { layout, head: yield call(files.read, copy, 0, HEAD_BYTES), namedExtension: extensionOf(name) })
+  if (!kind) return null
+
+  const { storedExtension, ...fields } = kind
+  const named = `${copy}.${storedExtension}`
+  yield call(files.move, copy, named)
+  const audio = yield call(describeAudio, named)
+  if (!audio?.durationMs) return null
+
+  const fileUri = audioPath(id, storedExtension)
+  yield call(files.move, named, fileUri)
+  return { ...fields, ...audio, fileUri }
+}
+
+/** Returns `{ id }`, or `{ problem }` with the name of its message. Leaves what it refuses in `CHECKING_FOLDER`. */
+export function * importFile ({ file, title, folderId }) {
+  const id = nanoid()
+  const copy = `${CHECKING_FOLDER}/${id}`
+  yield put(importProgressed({ title, percent: file.size ? 0 : null }))
+  const problem = yield call(copyIn, file, copy, title)
+  if (problem) return { problem }
+
+  const fields = yield call(admit, id, copy, file.name)
+  if (!fields) return { problem: 'unsupported' }
+
+  // The folder can be deleted during a long copy.
+  const folder = yield select(selectFolder, folderId)
+  yield put(recordingAdded(newRecording({ id, title, folderId: folder?.id ?? null, source: 'imported', ...fields })))
+  yield call(tryCommit)
+  return { id }
+}

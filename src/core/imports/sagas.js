@@ -1,0 +1,88 @@
+import { buffers, channel, eventChannel } from 'redux-saga'
+import { call, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
+import { selectIsCapturing } from '@core/capture'
+import { selectOpenFolderId } from '@core/folders'
+import { untilRecovered } from '@core/launch'
+import { noticeShown } from '@core/notices'
+import { MOST_TITLE_LENGTH } from '@core/recordings'
+import { titleOf } from '@formats/file-names'
+import { i18n } from '@locales'
+import { CHECKING_FOLDER, importFile } from './importing'
+import { importEnded, importTapped } from './slice'
+
+// A file that is delivered again up to this long after its import is the same delivery. A chosen one never is.
+const ECHO_MS = 10000
+
+const failure = (problem, values) => noticeShown({ key: `imports.${problem}`, values, failure: true })
+
+// What cannot be removed now goes at the next launch.
+function * tidy (remove, what) {
+  try {
+    yield call(remove, what)
+  } catch {}
+}
+
+function * tryImport (arrival) {
+  const { files, incoming } = yield getContext('device')
+  try {
+    return yield call(importFile, arrival)
+  } catch (error) {
+    return { problem: 'failed', reason: error.message }
+  } finally {
+    yield call(tidy, incoming.release, arrival.file)
+    yield call(tidy, files.remove, CHECKING_FOLDER)
+  }
+}
+
+function * importInOrder (arrivals) {
+  const { files, incoming } = yield getContext('device')
+  const echoesUntil = new Map()
+  yield call(untilRecovered)
+  yield call(tidy, files.remove, CHECKING_FOLDER)
+
+  while (true) {
+    const { file, folderId, deliveredAt } = yield take(arrivals)
+    const identity = `${file.size} ${file.uri}`
+    if (deliveredAt <= echoesUntil.get(identity)) {
+      yield call(tidy, incoming.release, file)
+      continue
+    }
+    const title = titleOf(file.name, MOST_TITLE_LENGTH) || i18n.t('imports.untitled')
+    const { id, problem, reason } = yield call(tryImport, { file, title, folderId })
+    echoesUntil.set(identity, Date.now() + (id ? ECHO_MS : 0))
+
+    const opens = id && !(yield select(selectIsCapturing))
+    yield put(importEnded(opens ? id : null))
+    if (problem) yield put(failure(problem, { title, reason }))
+    else if (!opens) yield put(noticeShown({ key: 'imports.done', values: { title } }))
+  }
+}
+
+function * followImports () {
+  const { incoming } = yield getContext('device')
+  const arrivals = channel(buffers.expanding())
+  const deliveries = eventChannel(incoming.listen, buffers.expanding())
+
+  function * enqueue (file, deliveredAt) {
+    yield put(arrivals, { file, deliveredAt, folderId: yield select(selectOpenFolderId) })
+  }
+
+  function * choose () {
+    try {
+      const file = yield call(incoming.choose)
+      if (file) yield call(enqueue, file)
+    } catch (error) {
+      yield put(failure('chooserFailed', { reason: error.message }))
+    }
+  }
+
+  try {
+    yield takeEvery(deliveries, file => enqueue(file, Date.now()))
+    yield takeEvery(importTapped.match, choose)
+    yield call(importInOrder, arrivals)
+  } finally {
+    deliveries.close()
+  }
+}
+
+export const importsSagas = [followImports]

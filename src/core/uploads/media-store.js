@@ -1,0 +1,76 @@
+import { buffers, channel } from 'redux-saga'
+import { call, cancelled, delay, getContext, put, race, select, take } from 'redux-saga/effects'
+import { MOST_FILE_BYTES, selectRecording } from '@core/recordings'
+import { describeOutgoing } from '@core/sharing'
+import { percentOf } from '@formats/percent'
+import { cutTo } from '@formats/text'
+import { i18n } from '@locales'
+import { selectUploadJob, sendingChanged } from './slice'
+
+const STALL_MS = 60 * 1000
+const SLOWEST_BYTES_A_MS = 20
+const MOST_MESSAGE_LENGTH = 200
+
+// Android reports progress only at each hundredth of a file, so that much time is allowed on top.
+const stallLimitMs = sizeBytes => STALL_MS + Math.floor(sizeBytes / 100 / SLOWEST_BYTES_A_MS)
+
+const problem = (kind, name, values) => ({ kind, error: i18n.t(`sharing.problem.${name}`, values) })
+
+function readAnswer ({ status, body }) {
+  const { shareUrl, expiresAt, error } = body ?? {}
+  if (status < 300 && /^https?:\/\/\S+$/.test(shareUrl) && Number.isFinite(expiresAt)) return { kind: 'stored', shareUrl, expiresAt }
+  const kind = status >= 400 && status < 500 ? 'refused' : 'faulty'
+  return error && typeof error === 'string' ? { kind, error: cutTo(error, MOST_MESSAGE_LENGTH) } : problem(kind, 'answer', { status })
+}
+
+function * followUntilStalled (progress, remoteKey, sizeBytes) {
+  for (let percent = 0, shown; ;) {
+    if (percent !== shown) yield put(sendingChanged({ remoteKey, percent }))
+    shown = percent
+    const { sent } = yield race({ sent: take(progress), stalled: delay(stallLimitMs(sizeBytes)) })
+    if (!sent) return
+    percent = percentOf(sent.bytes, sizeBytes)
+  }
+}
+
+function * send (remoteKey, file) {
+  const { mediaStore } = yield getContext('device')
+  const progress = channel(buffers.sliding(1))
+  const request = new AbortController()
+  const answer = mediaStore.put(remoteKey, file, { signal: request.signal, onProgress: bytes => progress.put({ bytes }) })
+    .then(readAnswer, () => problem('unreachable', 'unreachable'))
+  try {
+    const [outcome] = yield race([answer, call(followUntilStalled, progress, remoteKey, file.sizeBytes)])
+    return outcome ?? problem('unreachable', 'stalled')
+  } finally {
+    request.abort()
+    // A request that is called off can still land. It counts as open until it ends, so that a removal comes after it.
+    if (yield cancelled()) yield race([answer, delay(STALL_MS)])
+    yield put(sendingChanged(null))
+  }
+}
+
+export const MediaStore = {
+  /**
+   * Sends the recording under its job's key. Returns `{ kind: 'stored', shareUrl, expiresAt }`, or `{ kind, error }`:
+   * 'refused' is final, while 'faulty' and 'unreachable' are worth another attempt.
+   */
+  * upload (recordingId) {
+    const { remoteKey } = yield select(selectUploadJob, recordingId)
+    const recording = yield select(selectRecording, recordingId)
+    const file = recording && (yield call(describeOutgoing, recording))
+    if (!file) return { kind: 'refused', error: i18n.t('sharing.missing') }
+    return file.sizeBytes > MOST_FILE_BYTES ? problem('refused', 'tooLarge') : yield call(send, remoteKey, file)
+  },
+
+  /** Returns whether the store is now without the file. */
+  * remove (remoteKey) {
+    const { mediaStore } = yield getContext('device')
+    try {
+      const { status } = yield call(mediaStore.remove, remoteKey)
+      return status < 300 || status === 404
+    } catch {
+      return false
+    }
+  }
+}

@@ -1,0 +1,82 @@
+import { call, delay, put, race, select } from 'redux-saga/effects'
+import { untilRecovered } from '@core/launch'
+import { noticeShown } from '@core/notices'
+import { tryCommit } from '@core/persistence'
+import { recordingChanged, selectRecording } from '@core/recordings'
+import { selectSettings } from '@core/settings'
+import { copyLink } from './links'
+import { MediaStore } from './media-store'
+import { backOff, nextDue, until } from './schedule'
+import { jobChanged, linkRequested, removalDone, removalPutOff, selectIsOnline, selectUploadJob, selectUploads } from './slice'
+
+const MOST_ATTEMPTS = 5
+const STORAGE_WAIT_MS = 3000
+
+// A request can fail a moment before the system says that the connection has gone.
+const OFFLINE_LAG_MS = 2000
+
+const canReachStore = state => selectUploads(state).available && selectIsOnline(state)
+const mayUpload = state => canReachStore(state) && selectSettings(state).cloudLinkEnabled
+
+function selectWaitingJobs (state) {
+  const { jobs, sending } = selectUploads(state)
+  return mayUpload(state) && !sending ? Object.values(jobs).filter(job => job.state === 'queued') : []
+}
+
+function selectWaitingRemovals (state) {
+  const { removals, sending } = selectUploads(state)
+  return canReachStore(state) ? Object.values(removals).filter(({ id }) => id !== sending?.remoteKey) : []
+}
+
+// The store hears of a key or a delete only once it is stored here, so no copy is beyond deleting and no link is dead.
+function * untilStored () {
+  while (!(yield call(tryCommit))) yield delay(STORAGE_WAIT_MS)
+}
+
+function * attempt ({ recordingId }) {
+  yield call(untilStored)
+  try {
+    const outcome = yield call(MediaStore.upload, recordingId)
+    if (outcome.kind === 'unreachable') yield delay(OFFLINE_LAG_MS)
+    return outcome
+  } catch (error) {
+    return { kind: 'faulty', error: error.message }
+  }
+}
+
+function * conclude (job, { kind, error, shareUrl, expiresAt }) {
+  const { id, recordingId, remoteKey } = job
+  const attempts = job.attempts + 1
+  if (kind === 'stored') {
+    yield put(recordingChanged({ id: recordingId, remoteKey, shareUrl, shareExpiresAt: expiresAt }))
+    yield put(jobChanged({ id, state: 'done', attempts, error: null }))
+    yield call(copyLink, yield select(selectRecording, recordingId))
+  } else if (kind === 'refused' || attempts >= MOST_ATTEMPTS) {
+    yield put(jobChanged({ id, state: 'failed', attempts, error }))
+    const action = { labelKey: 'common.retry', dispatch: linkRequested(recordingId) }
+    yield put(noticeShown({ key: 'sharing.link.failed', values: { reason: error }, failure: true, action }))
+  } else {
+    yield put(jobChanged({ id, state: 'queued', error, ...backOff(job) }))
+  }
+}
+
+/** One upload at a time. Going offline, turning links off or a delete calls it off, at no cost in attempts. */
+export function * uploadInOrder () {
+  yield call(untilRecovered)
+  while (true) {
+    const job = yield call(nextDue, selectWaitingJobs)
+    yield put(jobChanged({ id: job.id, state: 'uploading' }))
+    const [, outcome] = yield race([call(until, state => !mayUpload(state) || !selectUploadJob(state, job.id)), call(attempt, job)])
+    yield outcome ? call(conclude, job, outcome) : put(jobChanged({ id: job.id, state: 'queued' }))
+  }
+}
+
+/** A removal is tried until it succeeds, even with links turned off. */
+export function * removeInOrder () {
+  yield call(untilRecovered)
+  while (true) {
+    const removal = yield call(nextDue, selectWaitingRemovals)
+    yield call(untilStored)
+    yield put((yield call(MediaStore.remove, removal.id)) ? removalDone(removal.id) : removalPutOff({ ...removal, ...backOff(removal) }))
+  }
+}

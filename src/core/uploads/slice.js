@@ -1,0 +1,68 @@
+import { createAction, createSlice } from '@reduxjs/toolkit'
+import { libraryLoaded } from '@core/persistence'
+import { itemsRemoved } from '@core/recordings'
+
+/** A recording's id. Copies its link, after uploading it unless the link is live. Also the Retry of a failed job. */
+export const linkRequested = createAction('uploads/linkRequested')
+
+const untried = { attempts: 0, nextAttemptAt: 0 }
+
+function noteRemoval (state, remoteKey) {
+  if (remoteKey) state.removals[remoteKey] ??= { id: remoteKey, ...untried }
+}
+
+// An upload that the last run did not finish starts again, at no cost.
+const resumed = job => job.state === 'uploading' ? { ...job, state: 'queued' } : job
+
+const slice = createSlice({
+  name: 'uploads',
+  initialState: {
+    // A recording has one job at most, under its own id. The job holds the key from before the first byte is sent.
+    jobs: {},
+    // Remote copies that are still to be deleted, by key.
+    removals: {},
+    // `{ remoteKey, percent }` while a request is open.
+    sending: null,
+    available: false,
+    online: false
+  },
+  reducers: {
+    mediaStoreFound: state => { state.available = true },
+    connectionChanged: (state, { payload }) => { state.online = payload },
+    sendingChanged: (state, { payload }) => { state.sending = payload },
+    jobQueued (state, { payload: { recordingId, remoteKey } }) {
+      const earlierKey = state.jobs[recordingId]?.remoteKey
+      if (earlierKey !== remoteKey) noteRemoval(state, earlierKey)
+      state.jobs[recordingId] = { id: recordingId, recordingId, remoteKey, state: 'queued', error: null, ...untried }
+    },
+    /** `{ id, ...fields }` */
+    jobChanged (state, { payload }) {
+      if (state.jobs[payload.id]) Object.assign(state.jobs[payload.id], payload)
+    },
+    removalPutOff: (state, { payload }) => { state.removals[payload.id] = payload },
+    removalDone: (state, { payload: id }) => { delete state.removals[id] }
+  },
+  extraReducers: builder => builder
+    .addCase(libraryLoaded, (state, { payload: { records } }) => {
+      state.jobs = Object.fromEntries(Object.values(records.upload).map(job => [job.id, resumed(job)]))
+      state.removals = records.removal
+    })
+    .addCase(itemsRemoved, (state, { payload: { recordings } }) => {
+      for (const { id, remoteKey } of recordings) {
+        noteRemoval(state, remoteKey)
+        noteRemoval(state, state.jobs[id]?.remoteKey)
+        delete state.jobs[id]
+      }
+    })
+})
+
+export const { mediaStoreFound, connectionChanged, sendingChanged, jobQueued, jobChanged, removalPutOff, removalDone } = slice.actions
+export const uploadsReducer = slice.reducer
+
+export const selectUploads = state => state.uploads
+export const selectUploadJob = (state, recordingId) => state.uploads.jobs[recordingId]
+export const selectSending = state => state.uploads.sending
+export const selectIsOnline = state => state.uploads.online
+
+/** Whether this build has a store's address. */
+export const selectMediaStoreAvailable = state => state.uploads.available

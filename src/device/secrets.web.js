@@ -1,0 +1,1 @@
+export const randomBytes = count => window.crypto.getRandomValues(new Uint8Array(count))

@@ -1,0 +1,38 @@
+import { cutTo } from './text'
+
+const MOST_NAME_BYTES = 255
+
+// Digits alone are no extension: "Lecture 1.2" is a whole name.
+const EXTENSION = /\.\d*[a-z][a-z\d]*$/i
+
+// Controls, halves of a surrogate pair, and the marks that reverse the text after them.
+const UNPRINTABLE = /[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/gu
+const FORBIDDEN = /[/\\:*?"<>|]/g
+const WINDOWS_DEVICE = /^(?=(con|prn|aux|nul|com\d|lpt\d)(\.|$))/i
+
+function decoded (name) {
+  try {
+    return decodeURIComponent(name)
+  } catch {
+    // "100% clear" was never encoded.
+    return name
+  }
+}
+
+const readable = name => decoded(name).normalize('NFC').replace(UNPRINTABLE, ' ').trim()
+
+const utf8Bytes = text => new TextEncoder().encode(text).length
+
+/** In lower case, without its dot. Empty if there is none. */
+export const extensionOf = name => readable(name).match(EXTENSION)?.[0].slice(1).toLowerCase() ?? ''
+
+/** The name without its last extension, in `most` characters or fewer. Can be empty. */
+export const titleOf = (name, most) => cutTo(readable(name).replace(EXTENSION, '').trim(), most).trim()
+
+/** A name that every file system takes, as near to the title as that allows. */
+export function fileNameOf (title, extension) {
+  const safe = title.replace(UNPRINTABLE, ' ').replace(FORBIDDEN, '_').replace(/^[\s.]+|[\s.]+$/g, '')
+  const letters = Array.from(safe.replace(WINDOWS_DEVICE, '_') || 'Recording')
+  while (utf8Bytes(`${letters.join('')}.${extension}`) > MOST_NAME_BYTES) letters.pop()
+  return `${letters.join('')}.${extension}`
+}
