@@ -30,7 +30,10 @@ function openShelf ({ folder, quotaBytes }) {
     return sizes.has(id)
   }
 
-  const sweep = () => new Set([...sizes.keys(), ...fs.readdirSync(folder)]).forEach(holds)
+  function sweep () {
+    fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
+    new Set([...sizes.keys(), ...fs.readdirSync(folder)]).forEach(holds)
+  }
 
   /** Ends an upload that is under way, and says whether there was one. */
   function interrupt (id) {
@@ -86,9 +89,8 @@ function openShelf ({ folder, quotaBytes }) {
     return found
   }
 
-  fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
-  fs.readdirSync(folder).filter(name => PARTIAL.test(name)).forEach(erase)
   sweep()
+  fs.readdirSync(folder).filter(name => PARTIAL.test(name)).forEach(erase)
   setInterval(sweep, SWEEP_EVERY_MS).unref()
 
   return { holds, put, remove }
