@@ -1,6 +1,7 @@
+export { MOST_NOTE_LENGTH, lengthProblem } from './length'
+export { ERASER, createPen } from './pen'
 export { notesSagas } from './sagas'
-export { selectCanUndo, selectDraft, selectEditor, selectNoteText, selectShownStrokes } from './selectors'
+export { selectCanUndo, selectDraft, selectEditor, selectNoteOffset, selectNoteText, selectOpenPin, selectShownStrokes } from './selectors'
 export {
-  MOST_NOTE_LENGTH, noteClosed, noteDiscarded, noteMoved, noteOpened, noteSaveRequested, notesReducer, strokesChanged, strokesUndone,
-  textTyped
+  noteClosed, noteDiscarded, noteMoved, noteNudged, noteOpened, noteSaveRequested, notesReducer, strokesChanged, strokesUndone, textTyped
 } from './slice'

@@ -2,9 +2,9 @@ import { call, put, select } from 'redux-saga/effects'
 import { commit } from '@core/persistence'
 import { offsetWithin, pinChanged, removeDrawing, selectPin, storeDrawing } from '@core/pins'
 import { inTurn, selectRecording } from '@core/recordings'
-import { lengthOf } from '@formats/text'
+import { lengthProblem } from './length'
 import { selectDraft } from './selectors'
-import { MOST_NOTE_LENGTH, draftSettled } from './slice'
+import { draftSettled } from './slice'
 
 // The new drawing first, then the pin that points to it, then the old drawing goes: the note is wholly old or wholly new.
 function * writeNote (pin, draft) {
@@ -33,7 +33,8 @@ function * saveInTurn (recordingId, pinId) {
     const draft = yield select(selectDraft, pinId)
     const pin = yield select(selectPin, recordingId, pinId)
     if (!draft || !pin) return null
-    if (lengthOf(draft.text ?? '') > MOST_NOTE_LENGTH) return { key: 'notes.tooLong', values: { most: MOST_NOTE_LENGTH } }
+    const problem = lengthProblem(draft.text ?? '')
+    if (problem) return problem
     try {
       yield call(writeNote, pin, draft)
     } catch (error) {

@@ -1,25 +1,32 @@
-import { createSlice, nanoid, original } from '@reduxjs/toolkit'
+import { createAction, createSlice, nanoid, original } from '@reduxjs/toolkit'
 import { notesLoaded } from '@core/persistence'
 import { pinRemoved } from '@core/pins'
 import { itemsRemoved } from '@core/recordings'
 
-export const MOST_NOTE_LENGTH = 2000
+const MOST_UNDO_STEPS = 1000
+
+/** Milliseconds, negative for earlier. Moves the open note's pin, within its recording. */
+export const noteNudged = createAction('notes/nudged')
 
 /** What the canvas shows. Null while the stored strokes load, or if they cannot be read. */
 export const shownStrokes = ({ drafts, editor }) => editor && (drafts[editor.pinId]?.strokes ?? editor.storedStrokes)
 
 // A draft holds what has been edited and not yet saved. A field that is null is as the pin has it.
-function edit (state, changes) {
-  if (!state.editor) return
-  const { draftId: id, pinId, recordingId } = state.editor
+function writeDraft (state, { draftId: id, pinId, recordingId }, changes) {
   state.drafts[pinId] ??= { id, pinId, recordingId, text: null, strokes: null, offsetMs: null }
   Object.assign(state.drafts[pinId], changes)
+}
+
+function edit (state, changes) {
+  if (!state.editor) return
+  writeDraft(state, state.editor, changes)
   state.editor.problem = null
 }
 
 const slice = createSlice({
   name: 'notes',
-  initialState: { drafts: {}, editor: null },
+  // `lastStep` names the note whose latest step of drawing may still be under way.
+  initialState: { drafts: {}, editor: null, lastStep: null },
   reducers: {
     /** `{ recordingId, pinId }`. A note that was open is saved. */
     noteOpened: {
@@ -29,8 +36,10 @@ const slice = createSlice({
         state.editor = { ...payload, storedStrokes: null, drawingDamaged: false, history: [], saving: false, problem: null }
       }
     },
+    /** Ignored if a save has brought newer strokes meanwhile. */
     strokesLoaded (state, { payload: { pinId, strokes } }) {
-      if (state.editor?.pinId === pinId) Object.assign(state.editor, { storedStrokes: strokes, drawingDamaged: !strokes })
+      if (state.editor?.pinId !== pinId || state.editor.storedStrokes) return
+      Object.assign(state.editor, { storedStrokes: strokes, drawingDamaged: !strokes && !state.drafts[pinId]?.strokes })
     },
     textTyped: (state, { payload: text }) => edit(state, { text }),
     noteMoved: (state, { payload: offsetMs }) => edit(state, { offsetMs }),
@@ -39,15 +48,23 @@ const slice = createSlice({
     strokesChanged (state, { payload: strokes }) {
       const before = shownStrokes(original(state))
       if (!before) return
-      state.editor.history.push(before)
+      const { draftId, pinId, recordingId, history } = original(state).editor
+      state.editor.history = Object.freeze([...history.slice(1 - MOST_UNDO_STEPS), before])
+      state.lastStep = { draftId, pinId, recordingId }
       edit(state, { strokes })
+    },
+    /** `{ pinId, strokes }`: the whole drawing as that same step goes on. It counts even if the editor has just closed. */
+    strokesAmended (state, { payload: { pinId, strokes } }) {
+      if (state.lastStep?.pinId === pinId) writeDraft(state, state.lastStep, { strokes })
     },
     /** Past the last step, takes back the stored strokes one by one. */
     strokesUndone (state) {
       const shown = shownStrokes(original(state))
       if (!shown) return
-      edit(state, { strokes: original(state).editor.history.at(-1) ?? shown.slice(0, -1) })
-      state.editor.history.pop()
+      const { history } = original(state).editor
+      edit(state, { strokes: history.at(-1) ?? shown.slice(0, -1) })
+      state.editor.history = Object.freeze(history.slice(0, -1))
+      state.lastStep = null
     },
 
     /** Save, or dismissing the editor: it closes once the note is stored. */
@@ -67,7 +84,7 @@ const slice = createSlice({
     noteDiscarded (state) {
       if (!state.editor || state.editor.saving) return
       delete state.drafts[state.editor.pinId]
-      state.editor = null
+      state.editor = state.lastStep = null
     },
     /** A draft that was edited again while it was being saved stays. */
     draftSettled (state, { payload: draft }) {
@@ -85,12 +102,13 @@ const slice = createSlice({
     .addCase(itemsRemoved, (state, { payload: { recordings } }) => {
       const gone = new Set(recordings.map(({ id }) => id))
       if (gone.has(state.editor?.recordingId)) state.editor = null
+      if (gone.has(state.lastStep?.recordingId)) state.lastStep = null
       for (const draft of Object.values(state.drafts)) if (gone.has(draft.recordingId)) delete state.drafts[draft.pinId]
     })
 })
 
 export const {
-  noteOpened, strokesLoaded, textTyped, noteMoved, strokesChanged, strokesUndone, noteSaveRequested, noteSaveEnded, noteClosed,
-  noteDiscarded, draftSettled
+  noteOpened, strokesLoaded, textTyped, noteMoved, strokesChanged, strokesAmended, strokesUndone, noteSaveRequested, noteSaveEnded,
+  noteClosed, noteDiscarded, draftSettled
 } = slice.actions
 export const notesReducer = slice.reducer

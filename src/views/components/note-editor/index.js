@@ -1,39 +1,66 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Button } from '@components/button'
-import { Text } from '@components/text'
-import { MOST_NOTE_LENGTH, noteClosed, noteSaveRequested, selectEditor, selectNoteText, textTyped } from '@core/notes'
-import { selectPin } from '@core/pins'
-import { lengthOf } from '@formats/text'
-import { colors, shadows, size, space, type } from '@styles'
+import { ERASER, noteClosed, noteSaveRequested, selectOpenPin } from '@core/notes'
+import { prepare } from '@device/sketch'
+import { formatClock } from '@formats/clock'
+import { size } from '@styles'
 import { useBackKey } from '@views/hooks/use-back-key'
+import { Canvas } from './canvas'
+import { Field } from './field'
+import { HalfSheet, useSheetRoom } from './half-sheet'
+import { Header } from './header'
+import { FIRST_TOOL, Tools } from './tools'
 
-function Editor ({ recordingId, pinId, problem }) {
+function Editor ({ pin, keepClear }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const text = useSelector(state => selectNoteText(state, selectPin(state, recordingId, pinId)))
+  const room = useSheetRoom(keepClear)
+  const [pulledUp, setPulledUp] = useState(false)
+  const [typing, setTyping] = useState(false)
+  const [tool, setTool] = useState(FIRST_TOOL)
+  const textOnly = typing && room.tight
   const save = () => { dispatch(noteSaveRequested()) }
   useBackKey(save)
+  useEffect(() => setTool(tool => tool === ERASER ? FIRST_TOOL : tool), [pin.id])
+
   return (
-    <View style={styles.sheet}>
-      <TextInput aria-label={t('notes.note')} multiline defaultValue={text} onChangeText={typed => dispatch(textTyped(typed))} style={styles.field} />
-      <Text variant='timeSmall' color='muted'>{t('notes.count', { length: lengthOf(text), most: MOST_NOTE_LENGTH })}</Text>
-      {problem && <Text role='alert' color='failureText'>{t(problem.key, problem.values)}</Text>}
-      <Button kind='filled' label={t('common.save')} onPress={save} />
-    </View>
+    <HalfSheet
+      label={t('notes.editor', { time: formatClock(pin.offsetMs) })}
+      room={room}
+      pulledUp={pulledUp}
+      onPull={setPulledUp}
+      onDismiss={save}
+      header={<Header pinId={pin.id} onSave={save} />}
+    >
+      <Field key={pin.id} pin={pin} autoFocus={room.keyboardUp} onTyping={setTyping}>
+        {textOnly && <Button icon='gesture' label={t('notes.draw')} onPress={() => Keyboard.dismiss()} />}
+      </Field>
+      <View style={[styles.drawing, textOnly && styles.away]}>
+        <Canvas key={pin.id} pin={pin} tool={tool} width={room.width} edgeToEdge={pulledUp} />
+        <Tools tool={tool} onTool={setTool} pulledUp={pulledUp} onPull={setPulledUp} />
+      </View>
+    </HalfSheet>
   )
 }
 
-export function NoteEditor () {
+/**
+ * The open note, if there is one. Mount it as a Page's next sibling: the page shrinks to what is left, with its footer
+ * and its notices, and always keeps `keepClear` points under the status bar.
+ */
+export function NoteEditor ({ keepClear = 2 * size.bar }) {
   const dispatch = useDispatch()
-  const editor = useSelector(selectEditor)
-  useEffect(() => () => { dispatch(noteClosed()) }, [dispatch])
-  return editor && <Editor key={editor.pinId} {...editor} />
+  const pin = useSelector(selectOpenPin)
+  useEffect(() => {
+    prepare().catch(() => {})
+    return () => { dispatch(noteClosed()) }
+  }, [dispatch])
+  return pin ? <Editor pin={pin} keepClear={keepClear} /> : null
 }
 
 const styles = StyleSheet.create({
-  sheet: { gap: space.s, padding: space.l, backgroundColor: colors.ground, boxShadow: shadows.sheet },
-  field: { ...type.body, minHeight: size.row, color: colors.text, backgroundColor: colors.field }
+  drawing: { flexShrink: 1 },
+  away: { display: 'none' }
 })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { Button } from '@components/button'
+import { Button, IconButton } from '@components/button'
 import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
@@ -10,28 +10,35 @@ import { colors, radius, size, space } from '@styles'
 
 const isRunning = phase => phase === 'recording' || phase === 'paused'
 
-export function Controls () {
+/** `compact` shows icons alone, with Stop at the far end from Pin. */
+export function Controls ({ compact }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { phase } = useSelector(selectCapture)
-  const shared = { kind: 'outlined', disabled: !isRunning(phase), style: styles.control }
+  const Control = compact ? IconButton : Button
+  const shared = { disabled: !isRunning(phase), ...compact ? { style: styles.round } : { kind: 'outlined', style: styles.control } }
   return (
-    <View style={styles.controls}>
+    <View style={compact ? styles.compactControls : styles.controls}>
       {phase === 'paused'
-        ? <Button {...shared} icon='mic' color='accentText' label={t('capture.resume')} onPress={() => dispatch(resumeTapped())} />
-        : <Button {...shared} icon='pause' label={t('capture.pause')} onPress={() => dispatch(pauseTapped())} />}
-      <Button {...shared} icon='stop' label={t('capture.stop')} onPress={() => dispatch(stopTapped())} once />
+        ? <Control {...shared} icon='mic' color='accentText' label={t('capture.resume')} onPress={() => dispatch(resumeTapped())} />
+        : <Control {...shared} icon='pause' label={t('capture.pause')} onPress={() => dispatch(pauseTapped())} />}
+      <Control {...shared} icon='stop' label={t('capture.stop')} onPress={() => dispatch(stopTapped())} once />
     </View>
   )
 }
 
-export function PinButton () {
+export function PinButton ({ compact, justPinned }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { phase } = useSelector(selectCapture)
   return (
-    <Touchable label={t('capture.pin')} disabled={!isRunning(phase)} style={styles.pin} onPress={() => dispatch(pinTapped({ openNote: true }))}>
-      <Icon name='push-pin' color='onDark' size={size.iconLarge} />
+    <Touchable
+      label={t('capture.pin')}
+      disabled={!isRunning(phase)}
+      style={[styles.pin, compact ? styles.compactPin : styles.largePin]}
+      onPress={() => dispatch(pinTapped({ openNote: true }))}
+    >
+      <Icon name={justPinned ? 'check' : 'push-pin'} color='onDark' size={compact ? size.icon : size.iconLarge} />
       <Text variant='display' color='onDark'>{t('capture.pin')}</Text>
     </Touchable>
   )
@@ -40,14 +47,9 @@ export function PinButton () {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.l, paddingVertical: space.m },
   control: { flex: 1 },
-  pin: {
-    minHeight: size.row + space.xxl,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.m,
-    margin: space.l,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent
-  }
+  compactControls: { flexDirection: 'row-reverse', gap: space.s },
+  round: { borderWidth: size.hairline, borderColor: colors.outline, borderRadius: radius.round },
+  pin: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.accent },
+  largePin: { minHeight: size.row + space.xxl, gap: space.m, margin: space.l },
+  compactPin: { minWidth: '32%', minHeight: size.artwork, gap: space.xs, paddingHorizontal: space.s }
 })

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Navigate } from 'react-router-native'
 import { Button } from '@components/button'
@@ -8,13 +9,17 @@ import { NoteEditor } from '@components/note-editor'
 import { PinList } from '@components/pin-list'
 import { LiveStrip } from '@components/wave-strip'
 import { cancelConfirmed, selectCapture } from '@core/capture'
+import { selectEditor } from '@core/notes'
 import { selectRecording } from '@core/recordings'
 import { Page } from '@layouts/page'
+import { size } from '@styles'
 import { useGoBack } from '@views/hooks/use-go-back'
 import { paths } from '@views/paths'
+import { CompactBar } from './compact-bar'
 import { Controls, PinButton } from './controls'
 import { Obstacle } from './obstacle'
 import { Readout, Warning } from './readout'
+import { useJustPinned } from './use-just-pinned'
 
 function Recorder () {
   const { t } = useTranslation()
@@ -23,6 +28,9 @@ function Recorder () {
   const { recordingId } = useSelector(selectCapture)
   const title = useSelector(state => selectRecording(state, recordingId)?.title ?? '')
   const [cancelling, setCancelling] = useState(false)
+  const [barHeight, setBarHeight] = useState(size.row)
+  const editing = useSelector(state => selectEditor(state) !== null)
+  const justPinned = useJustPinned(recordingId)
 
   return (
     <>
@@ -30,15 +38,16 @@ function Recorder () {
         title={title}
         onBack={goBack}
         actions={<Button label={t('common.cancel')} color='muted' onPress={() => setCancelling(true)} />}
-        footer={<PinButton />}
+        footer={editing ? <CompactBar justPinned={justPinned} onHeight={setBarHeight} /> : <PinButton justPinned={justPinned} />}
       >
-        <Readout />
-        <LiveStrip />
-        <Controls />
-        <Warning />
-        <PinList recordingId={recordingId} emptyText={t('capture.hint')} />
+        <View style={styles.content}>
+          {editing ? <Warning /> : <Readout justPinned={justPinned} />}
+          <LiveStrip />
+          {!editing && <><Controls /><Warning /></>}
+          <PinList recordingId={recordingId} emptyText={t('capture.hint')} />
+        </View>
       </Page>
-      <NoteEditor />
+      <NoteEditor keepClear={size.bar + barHeight} />
       {cancelling && (
         <Dialog
           title={t('capture.discard.title')}
@@ -65,3 +74,7 @@ export function RecorderPage () {
   if (outcome.obstacle) return <Obstacle {...outcome} />
   return outcome.savedId ? <Navigate to={paths.player(outcome.savedId)} replace /> : <Leave />
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1, overflow: 'hidden' }
+})

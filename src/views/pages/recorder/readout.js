@@ -7,29 +7,31 @@ import { selectCapture, selectMeter } from '@core/capture'
 import { formatClock } from '@formats/clock'
 import { colors, radius, size, space } from '@styles'
 
-function Elapsed () {
+function Elapsed ({ variant }) {
   const time = useSelector(state => formatClock(selectMeter(state).elapsedMs))
-  return <Text testID='elapsed' role='timer' variant='clock'>{time}</Text>
+  return <Text testID='elapsed' role='timer' variant={variant}>{time}</Text>
 }
 
-function Level () {
+function Level ({ style }) {
   const { t } = useTranslation()
   const percent = useSelector(state => Math.round(selectMeter(state).level / 2.55))
   return (
-    <View role='meter' aria-label={t('capture.level')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.meter}>
+    <View role='meter' aria-label={t('capture.level')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.meter, style]}>
       <View style={[styles.level, { transform: [{ scaleX: percent / 100 }] }]} />
     </View>
   )
 }
 
-export function Readout () {
+export function Readout ({ compact, justPinned }) {
   const { t } = useTranslation()
   const { phase } = useSelector(selectCapture)
   return (
-    <View style={styles.readout}>
-      <Text variant='heading' color={phase === 'recording' ? 'accentText' : 'muted'} aria-live='polite'>{t(`capture.${phase}`)}</Text>
-      <Elapsed />
-      <Level />
+    <View style={compact ? styles.compact : styles.readout}>
+      <Text variant={compact ? 'badge' : 'heading'} color={phase === 'recording' ? 'accentText' : 'muted'} numberOfLines={1} aria-live='polite'>
+        {t(justPinned ? 'notes.pinned' : `capture.${phase}`)}
+      </Text>
+      <Elapsed variant={compact ? 'clockSmall' : 'clock'} />
+      <Level style={compact && styles.compactMeter} />
     </View>
   )
 }
@@ -53,6 +55,8 @@ export function Warning () {
 
 const styles = StyleSheet.create({
   readout: { alignItems: 'center', paddingTop: space.l, paddingBottom: space.m },
+  compact: { flex: 1, alignItems: 'center', paddingHorizontal: space.xs },
+  compactMeter: { width: '100%', maxWidth: size.row + space.xxl },
   meter: { width: '50%', height: space.xs, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.hairline },
   level: { flex: 1, backgroundColor: colors.accent, transformOrigin: 'left' },
   warning: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s, backgroundColor: colors.accentTint },

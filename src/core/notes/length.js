@@ -1,0 +1,6 @@
+import { lengthOf } from '@formats/text'
+
+export const MOST_NOTE_LENGTH = 2000
+
+/** Null, or `{ key, values }` for the string that says why this text cannot be saved. */
+export const lengthProblem = text => lengthOf(text) > MOST_NOTE_LENGTH ? { key: 'notes.tooLong', values: { most: MOST_NOTE_LENGTH } } : null

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { IconButton } from '@components/button'
+import { Touchable } from '@components/touchable'
+import { ERASER, selectCanUndo, selectEditor, selectShownStrokes, strokesChanged, strokesUndone } from '@core/notes'
+import { INKS } from '@formats/strokes'
+import { colors, radius, size, space } from '@styles'
+
+export const FIRST_TOOL = 'black'
+
+/** One of the things to draw with. The one in hand is ringed. */
+function Tool ({ label, inHand, children, ...props }) {
+  return (
+    <Touchable label={label} aria-pressed={inHand} accessibilityState={{ selected: inHand }} style={styles.tool} {...props}>
+      <View style={[styles.ring, inHand && styles.inHand]}>{children}</View>
+    </Touchable>
+  )
+}
+
+// The Material icon font has no eraser.
+const EraserShape = () => <View style={styles.eraser}><View style={styles.sleeve} /></View>
+
+export function Tools ({ tool, onTool, pulledUp, onPull }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const damaged = useSelector(state => selectEditor(state)?.drawingDamaged)
+  const canUndo = useSelector(selectCanUndo)
+  const hasInk = useSelector(state => selectShownStrokes(state)?.length > 0)
+  const choice = name => ({ inHand: tool === name, disabled: damaged, onPress: () => onTool(name) })
+
+  function clear () {
+    dispatch(strokesChanged([]))
+    if (tool === ERASER) onTool(FIRST_TOOL)
+  }
+
+  return (
+    <View style={styles.tools}>
+      {Object.entries(INKS).map(([name, backgroundColor]) => (
+        <Tool key={name} label={t(`notes.ink.${name}`)} {...choice(name)}><View style={[styles.ink, { backgroundColor }]} /></Tool>
+      ))}
+      <Tool label={t('notes.eraser')} {...choice(ERASER)}><EraserShape /></Tool>
+      <View style={styles.gap} />
+      <IconButton icon='undo' label={t('common.undo')} disabled={!canUndo} onPress={() => dispatch(strokesUndone())} />
+      <IconButton icon='delete-sweep' label={t('notes.clear')} disabled={!hasInk} onPress={clear} />
+      <IconButton
+        icon={pulledUp ? 'close-fullscreen' : 'open-in-full'}
+        color='muted'
+        label={t(pulledUp ? 'notes.collapse' : 'notes.expand')}
+        onPress={() => onPull(!pulledUp)}
+      />
+    </View>
+  )
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', padding: space.xs },
+  gap: { flex: 1 },
+  tool: { ...centred, width: size.target, height: size.target },
+  ring: { ...centred, width: size.iconLarge, height: size.iconLarge, borderRadius: radius.round },
+  inHand: { borderWidth: space.xxs, borderColor: colors.text, backgroundColor: colors.ground },
+  ink: { width: size.icon, height: size.icon, borderRadius: radius.round },
+  eraser: {
+    width: size.icon - space.xxs,
+    height: space.m,
+    alignItems: 'flex-end',
+    borderWidth: space.xxs,
+    borderColor: colors.text,
+    borderRadius: radius.s,
+    transform: [{ rotate: '-45deg' }]
+  },
+  sleeve: { flex: 1, width: '62%', backgroundColor: colors.text }
+})
