@@ -1,82 +1,68 @@
-import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { createContext, useContext, useLayoutEffect, useMemo, useState } from 'react'
+import { Animated, StyleSheet, View } from 'react-native'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { colors, size, space } from '@styles'
+import { createSlider } from './slider'
 
 const ACTION_WIDTH = size.row + space.l
 
-const RowContext = createContext(null)
-
-// The one row that is open or moving.
-let openRow = null
+const SliderContext = createContext(null)
 
 /** A Touchable for use inside a SwipeRow. Neither a swipe nor the tap that closes the row presses it. */
 export function RowTouchable ({ onPress, ...props }) {
-  const row = useContext(RowContext)
-  return <Touchable {...props} onPress={() => { if (!row || row !== openRow) onPress() }} />
+  const slider = useContext(SliderContext)
+  return <Touchable {...props} onPress={() => { if (slider?.takesPress() ?? true) onPress() }} />
 }
 
 /**
  * A list row that slides left to show `actions`: `{ icon, label, destructive, onPress }`. They exist only while it is
  * open, so offer them another way too. It closes when the list reuses it for another `id`.
  */
+// One pan gesture: gesture-handler's own Swipeable costs more to mount than all the rest of a row.
 export function SwipeRow ({ id, actions, children }) {
-  const swipeable = useRef(null)
-  const [openId, setOpenId] = useState(null)
-  const close = () => swipeable.current?.close()
-
-  function handleClosed () {
-    if (openRow === swipeable) openRow = null
-    setOpenId(null)
-  }
-
-  useLayoutEffect(() => {
-    if (openId === null || openId === id) return
-    swipeable.current.reset()
-    handleClosed()
-  }, [id, openId])
-
-  function handleOpening () {
-    if (openRow !== swipeable) openRow?.current?.close()
-    openRow = swipeable
-    setOpenId(id)
-  }
-
-  const renderActions = () => (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {openId === id && actions.map(({ icon, label, destructive, onPress }) => (
-        <View key={label} style={[styles.slot, destructive && styles.destructive]}>
-          <Touchable label={label} style={styles.action} onPress={() => { close(); onPress() }}>
-            <Icon name={icon} color='onDark' />
-            <Text variant='badge' color='onDark' numberOfLines={1}>{label}</Text>
-          </Touchable>
-        </View>
-      ))}
-    </View>
-  )
+  const [shown, setShown] = useState(false)
+  const slider = useMemo(() => createSlider(actions.length * ACTION_WIDTH, setShown), [actions.length])
+  const face = useMemo(() => [styles.face, { transform: [{ translateX: slider.offset }] }], [slider])
+  const pan = usePanGesture(slider.pan)
+  useLayoutEffect(slider.reset, [slider, id])
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      rightThreshold={space.xxl}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={handleOpening}
-      onSwipeableClose={handleClosed}
-      childrenContainerStyle={styles.row}
-    >
-      <RowContext value={swipeable}>{children}</RowContext>
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction='pan-y'>
+      <View style={styles.row}>
+        <Animated.View style={face}>
+          <SliderContext value={slider}>{children}</SliderContext>
+        </Animated.View>
+        {shown && (
+          <View style={styles.actions}>
+            {actions.map(({ icon, label, destructive, onPress }) => (
+              <View key={label} style={[styles.slot, destructive && styles.destructive]}>
+                <RowAction icon={icon} label={label} onPress={() => { slider.close(); onPress() }} />
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+    </GestureDetector>
+  )
+}
+
+function RowAction ({ icon, label, onPress }) {
+  return (
+    <Touchable label={label} style={styles.action} onPress={onPress}>
+      <Icon name={icon} color='onDark' />
+      <Text variant='badge' color='onDark' numberOfLines={1}>{label}</Text>
+    </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { backgroundColor: colors.ground },
-  actions: { flexDirection: 'row' },
-  slot: { flex: 1, backgroundColor: colors.dark },
+  row: { overflow: 'hidden' },
+  face: { zIndex: 1, backgroundColor: colors.ground },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
+  slot: { width: ACTION_WIDTH, backgroundColor: colors.dark },
   destructive: { backgroundColor: colors.failureText },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs }
 })

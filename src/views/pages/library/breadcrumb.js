@@ -12,6 +12,7 @@ import { paths } from '@views/paths'
 
 const MOST_CRUMBS = 5
 const MOST_PATH_NAMES = 3
+const CRUMB_WIDTH = 2 * size.row
 
 /** The root and the last `most` folders down to `folderId`. One more, named "…", stands for those between. */
 function useCrumbs (folderId, most) {
@@ -48,7 +49,7 @@ export function Breadcrumb ({ folderId }) {
           <Icon name='chevron-right' color='muted' size={size.iconSmall} />
         </Fragment>
       ))}
-      <Text variant='caption' aria-current='page' style={styles.current}>{crumbs[crumbs.length - 1].name}</Text>
+      <Text variant='caption' aria-current='page' numberOfLines={1} style={styles.current}>{crumbs[crumbs.length - 1].name}</Text>
     </ScrollView>
   )
 }
@@ -56,6 +57,6 @@ export function Breadcrumb ({ folderId }) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: size.hairline, borderColor: colors.hairline },
   crumbs: { alignItems: 'center', paddingHorizontal: space.s },
-  crumb: { minWidth: size.target, maxWidth: size.menu, minHeight: size.target, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s },
-  current: { paddingHorizontal: space.s }
+  crumb: { minWidth: size.target, maxWidth: CRUMB_WIDTH, minHeight: size.target, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s },
+  current: { maxWidth: CRUMB_WIDTH, paddingHorizontal: space.s }
 })

@@ -15,6 +15,9 @@ import { useVisit } from './visits'
 // A new row at the top must come into view, not push the list down behind the search bar.
 const UNANCHORED = { disabled: true }
 
+// Every row drawn beyond the screen is drawn again at each keystroke of a search.
+const DRAW_DISTANCE = 2 * size.row
+
 const idOf = record => record.id
 const kindOf = record => isFolder(record) ? 'folder' : 'recording'
 
@@ -57,6 +60,7 @@ export function Listing ({ folderId, needle }) {
         renderItem={renderItem}
         initialScrollIndex={start?.index}
         initialScrollIndexParams={start}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'

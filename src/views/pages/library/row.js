@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   row: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
   face: { flexDirection: 'row' },
   active: { backgroundColor: colors.accentTint },
-  open: { flex: 1, minHeight: size.row, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingLeft: space.l, paddingVertical: space.s },
-  words: { flex: 1, gap: space.xxs },
+  open: { flex: 1, minHeight: size.row, flexDirection: 'row', gap: space.m, paddingLeft: space.l, paddingVertical: space.s },
+  words: { flex: 1, justifyContent: 'center', gap: space.xxs },
   more: { width: size.target, alignItems: 'center', justifyContent: 'center' }
 })
