@@ -16,7 +16,7 @@ export function ceilingOf (peaks) {
 
 /**
  * `barCount` heights from 0 to 1 for a recording of `peakCount` peaks, of which `peaks` are the first.
- * A bar is halfway between its mean and its loudest: the loudest alone draws a long lecture as a flat block.
+ * A bar is mostly its mean: the loudest alone draws a long lecture as a flat block, and the mean alone hides a short sound.
  */
 export function overviewOf (peaks, peakCount, barCount) {
   const bars = Array.from({ length: barCount }, (_, bar) => {
@@ -28,7 +28,7 @@ export function overviewOf (peaks, peakCount, barCount) {
       sum += peaks[i]
       if (peaks[i] > loudest) loudest = peaks[i]
     }
-    return loudest && (sum / (to - from) + loudest) / 2
+    return loudest && (3 * sum / (to - from) + loudest) / 4
   })
   const ceiling = ceilingOf(bars)
   return bars.map(height => height / ceiling)

@@ -11,8 +11,12 @@ import { currentPosition, isAtEnd, jump, pause, play, storePosition } from './tr
 // Each takes the action's payload and the open recording's id.
 const responses = {
   [pauseRequested.type]: pause,
-  [playerLeft.type]: storePosition,
   [seekRequested.type]: positionMs => jump(positionMs),
+
+  * [playerLeft.type] () {
+    if ((yield select(selectPlayback)).scrubbing) yield call(jump, yield call(currentPosition))
+    else yield call(storePosition)
+  },
 
   * [playRequested.type] () {
     if (yield call(isAtEnd)) yield call(jump, 0)

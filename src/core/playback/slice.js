@@ -2,7 +2,10 @@ import { createAction, createSlice } from '@reduxjs/toolkit'
 
 /** `{ recordingId, pinId? }`. Whatever else was playing stops. */
 export const playerOpened = createAction('playback/playerOpened')
+
+/** The Player, or the whole app, went out of sight. The position is stored, and playback goes on. */
 export const playerLeft = createAction('playback/playerLeft')
+
 export const playRequested = createAction('playback/playRequested')
 export const pauseRequested = createAction('playback/pauseRequested')
 export const closeRequested = createAction('playback/closeRequested')

@@ -34,9 +34,10 @@ export function * pause () {
   yield call(storePosition)
 }
 
+/** The speaker has stopped by itself, and its position is no longer to be trusted. */
 export function * fail (error) {
-  yield call(pause)
-  yield put(playbackChanged({ status: 'failed', reason: error?.message ?? '' }))
+  yield put(playbackChanged({ status: 'failed', reason: error?.message ?? '', playing: false }))
+  yield call(storePosition)
 }
 
 /** Starts the loaded audio. A refusal counts only if nothing has been asked of playback since. */

@@ -1,4 +1,5 @@
 import { call, getContext, put, select } from 'redux-saga/effects'
+import { selectIsCapturing } from '@core/capture'
 import { inTurn, peaksPath, selectRecording } from '@core/recordings'
 import { toSamples } from '@formats/pcm'
 import { PEAK_MS, createPeakMeter } from '@formats/peaks'
@@ -9,6 +10,9 @@ const BATCH_BYTES = 1024 * 1024
 const REDRAW_MS = 250
 
 export const peakCountIn = ({ frames, sampleRate }) => Math.ceil(frames * PEAKS_A_SECOND / sampleRate)
+
+// A running recording has the processor to itself.
+const selectIsWanted = (state, id) => selectWaveform(state).recordingId === id && selectRecording(state, id) && !selectIsCapturing(state)
 
 function * store (recordingId, peaks, position) {
   const { files } = yield getContext('device')
@@ -36,7 +40,7 @@ export function * measure ({ id, fileUri }, layout, known) {
   let drawnAt = 0
 
   for (let second = Math.floor(known.length / PEAKS_A_SECOND); second * sampleRate < frames; second += batchSeconds) {
-    if ((yield select(selectWaveform)).recordingId !== id || !(yield select(selectRecording, id))) return
+    if (!(yield select(selectIsWanted, id))) return
     const first = second * sampleRate
     const bytes = yield call(files.read, fileUri, dataOffset + first * frameBytes, Math.min(batchSeconds * sampleRate, frames - first) * frameBytes)
     const from = second * PEAKS_A_SECOND

@@ -1,7 +1,7 @@
 import { buffers } from 'redux-saga'
 import { actionChannel, call, getContext, put, select, take } from 'redux-saga/effects'
-import { playbackOpened } from '@core/playback'
-import { inspectFile, peaksPath, selectRecording } from '@core/recordings'
+import { playerOpened } from '@core/playback'
+import { inspectFile, isLive, peaksPath, selectRecording } from '@core/recordings'
 import { peakCountOf } from '@formats/waveform'
 import { measure, peakCountIn } from './measuring'
 import { peaksFound, selectWaveform } from './slice'
@@ -18,12 +18,12 @@ function * findPeaks (recording) {
 
 // One at a time and never cancelled, so that no write is under way outside its turn.
 function * followOpenings () {
-  const openings = yield actionChannel(playbackOpened.match, buffers.sliding(1))
+  const openings = yield actionChannel(playerOpened.match, buffers.sliding(1))
   while (true) {
     const { recordingId } = (yield take(openings)).payload
     const recording = yield select(selectRecording, recordingId)
     try {
-      if (recording) yield call(findPeaks, recording)
+      if (recording && !isLive(recording)) yield call(findPeaks, recording)
     } catch {
       // The audio cannot be read, which playback reports. The next opening goes on from here.
     }

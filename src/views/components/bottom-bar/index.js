@@ -14,6 +14,7 @@ import { closeRequested, selectOpenRecording, selectPlayback, selectPosition } f
 import { selectRecording } from '@core/recordings'
 import { formatClock } from '@formats/clock'
 import { colors, size, space } from '@styles'
+import { useKeepPlace } from '@views/hooks/use-keep-place'
 import { paths } from '@views/paths'
 
 const PICTURE = size.target - space.xs
@@ -44,6 +45,7 @@ function PlayingBar ({ recording: { id, title, imageUri, durationMs } }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const time = useSelector(state => formatClock(selectPosition(state)))
+  useKeepPlace()
   return (
     <Bar title={title} detail={`${time} / ${formatClock(durationMs)}`} picture={<Artwork imageUri={imageUri} side={PICTURE} />} to={paths.player(id)}>
       <PlayButton />

@@ -43,7 +43,7 @@ export const PinRow = memo(function PinRow ({ pin, plays, marked, open }) {
               <Note pin={pin} marked={marked} whole={open} />
             </RowTouchable>
           </View>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, open && styles.atTop]}>
             <RowButton icon='edit' label={t('pins.edit')} onPress={edit} />
             {!plays && deleteButton}
           </View>
@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   wide: { flex: 1 },
   note: { minHeight: size.row, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.s },
-  buttons: { height: size.row, flexDirection: 'row', alignItems: 'center' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
+  atTop: { height: size.row },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginTop: -space.s },
   button: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   leadIn: { flexShrink: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.m },

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
 const QUIET_MS = 4000
 
-// Scrolls as little as it takes to show the whole row, or its start if it is taller than the list.
+// A row that is wholly in view is left where it is. Any other is centred, or shown from its start if it is taller than the list.
 function reveal (list, index) {
   const row = list?.getLayout(index)
   if (!row) return
@@ -21,30 +21,42 @@ function reveal (list, index) {
 export function useFollow ({ pins, wantedId, jumps, held }) {
   const list = useRef(null)
   const quiet = useRef(null)
+  const scrolledAway = useRef(false)
   const [browsingAt, setBrowsingAt] = useState(null)
   const [followedId, setFollowedId] = useState(wantedId)
+  const [height, setHeight] = useState(0)
   const browsing = browsingAt === jumps
   if (!browsing && !held && followedId !== wantedId) setFollowedId(wantedId)
 
   const index = pins.findIndex(pin => pin.id === followedId)
-  const show = () => reveal(list.current, Math.max(0, index))
+  const [initialScrollIndex] = useState(index > 0 ? index : undefined)
+  const show = () => scrolledAway.current || reveal(list.current, Math.max(0, index))
   const showLatest = useEffectEvent(show)
 
+  // Once the user has scrolled, the list stays there until there is another pin to follow.
+  useEffect(() => { scrolledAway.current = false }, [followedId, jumps])
   useEffect(() => {
     const frame = requestAnimationFrame(() => showLatest())
     return () => cancelAnimationFrame(frame)
-  }, [followedId, jumps])
+  }, [followedId, jumps, index, height])
   useEffect(() => () => clearTimeout(quiet.current), [])
 
   function browse () {
+    scrolledAway.current = true
     setBrowsingAt(jumps)
     clearTimeout(quiet.current)
     quiet.current = setTimeout(() => setBrowsingAt(null), QUIET_MS)
   }
 
-  const [initialScrollIndex] = useState(index > 0 ? index : undefined)
-  return {
-    followedId,
-    listProps: { ref: list, initialScrollIndex, onLoad: show, onScrollBeginDrag: browse, onTouchMove: browse, onWheel: browse, onScroll: () => browsing && browse() }
+  const listProps = {
+    ref: list,
+    initialScrollIndex,
+    onLoad: show,
+    onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
+    onScrollBeginDrag: browse,
+    onTouchMove: browse,
+    onWheel: browse,
+    onScroll: () => browsing && browse()
   }
+  return { followedId, listProps }
 }

@@ -17,12 +17,12 @@ function Clock () {
 /** The open recording's close-up strip, its overview, and the times at both ends. */
 export function Timeline ({ recording: { id, durationMs } }) {
   const pins = useSelector(state => selectPins(state, id))
-  const { peaks } = useSelector(selectWaveform)
+  const { peaks, plain } = useSelector(selectWaveform)
   const short = useWindowDimensions().height < size.page
   return (
     <View>
       <CloseUp durationMs={durationMs} peaks={peaks} pins={pins} style={short && styles.shortStrip} />
-      <Overview durationMs={durationMs} peaks={peaks} pins={pins} />
+      <Overview durationMs={durationMs} peaks={peaks} plain={plain} pins={pins} />
       <View style={styles.times}>
         <Clock />
         <Text variant='time' color='muted'>{formatClock(durationMs)}</Text>

@@ -17,7 +17,7 @@ const MARKER_BOX = size.row * 2
 const stepFor = durationMs => Math.max(1, Math.round(durationMs / 100 / 1000)) * 1000
 
 /** The whole recording with its pins. A tap on a marker plays from its first pin; a tap or a drag elsewhere seeks. */
-export function Overview ({ durationMs, peaks, pins }) {
+export function Overview ({ durationMs, pins, ...waveform }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [width, setWidth] = useState(0)
@@ -44,7 +44,7 @@ export function Overview ({ durationMs, peaks, pins }) {
         <View style={styles.unseen}>
           <Marker count={'0'.repeat(String(pins.length).length)} onLayout={({ nativeEvent }) => setWidest(nativeEvent.layout)} />
         </View>
-        <Track durationMs={durationMs} peaks={peaks} width={width} />
+        <Track durationMs={durationMs} width={width} {...waveform} />
         {markers.map(({ pinId, x, count }) => (
           <View key={pinId} style={[styles.pin, { left: clamp(x, widest.width / 2 - MARGIN, width + MARGIN - widest.width / 2) - MARKER_BOX / 2 }]}>
             <Marker testID='pin-marker' count={count} />

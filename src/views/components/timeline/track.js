@@ -6,8 +6,9 @@ import { selectPosition } from '@core/playback'
 import { overviewOf, peakCountOf } from '@formats/waveform'
 import { colors, radius, size, space } from '@styles'
 
-const Shape = memo(function Shape ({ heights, color, width }) {
-  return heights ? <Bars heights={heights} color={color} style={[styles.bars, { width }]} /> : <View style={[styles.pill, { width, backgroundColor: colors[color] }]} />
+const Shape = memo(function Shape ({ heights, plain, color, width }) {
+  if (heights) return <Bars heights={heights} color={color} style={[styles.bars, { width }]} />
+  return plain && <View style={[styles.pill, { width, backgroundColor: colors[color] }]} />
 })
 
 // Drawn again only when the playhead reaches another point, and then without its children.
@@ -21,13 +22,13 @@ function Played ({ durationMs, width, children }) {
   )
 }
 
-/** The whole recording, filled with accent up to the playhead: its waveform, or a plain pill where there are no `peaks`. */
-export function Track ({ durationMs, peaks, width }) {
+/** The whole recording, filled with accent up to the playhead: its waveform, or a pill if it is `plain`. */
+export function Track ({ durationMs, peaks, plain, width }) {
   const heights = useMemo(() => peaks && width ? overviewOf(peaks, peakCountOf(durationMs), Math.round(width / BAR_STEP)) : null, [peaks, durationMs, width])
   return (
     <View testID={heights ? 'waveform' : undefined} style={styles.track}>
-      <Shape heights={heights} color='track' width={width} />
-      <Played durationMs={durationMs} width={width}><Shape heights={heights} color='accent' width={width} /></Played>
+      <Shape heights={heights} plain={plain} color='track' width={width} />
+      <Played durationMs={durationMs} width={width}><Shape heights={heights} plain={plain} color='accent' width={width} /></Played>
     </View>
   )
 }

@@ -61,5 +61,5 @@ export function Strip ({ positionMs, endMs, running, heightAt, pins, style }) {
 const styles = StyleSheet.create({
   strip: { height: size.row + space.xxl, flexDirection: 'row', overflow: 'hidden', backgroundColor: colors.bar },
   half: { flex: 1, marginTop: space.m, marginBottom: space.l + space.xs, overflow: 'hidden' },
-  playhead: { position: 'absolute', top: 0, bottom: 0, width: space.xxs, backgroundColor: colors.accentText }
+  playhead: { position: 'absolute', top: 0, bottom: space.l, width: space.xxs, backgroundColor: colors.accentText }
 })

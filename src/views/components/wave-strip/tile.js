@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   bars: { flex: 1 },
   tick: { position: 'absolute', bottom: 0, width: size.hairline, height: space.xs, backgroundColor: colors.outline },
   longTick: { height: space.l },
-  time: { position: 'absolute', bottom: space.xxs, left: space.xs },
+  time: { position: 'absolute', bottom: 0, left: space.xs },
   pin: { position: 'absolute', top: space.xs, bottom: space.l, width: MARKER_BOX, alignItems: 'center' },
   needle: { flex: 1, width: size.hairline, backgroundColor: colors.dark }
 })

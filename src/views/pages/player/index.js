@@ -6,6 +6,7 @@ import { playerLeft, playerOpened, selectPlayback } from '@core/playback'
 import { isLive, selectRecording } from '@core/recordings'
 import { Page } from '@layouts/page'
 import { useGoBack } from '@views/hooks/use-go-back'
+import { useKeepPlace } from '@views/hooks/use-keep-place'
 import { paths } from '@views/paths'
 import { Player } from './player'
 
@@ -20,6 +21,7 @@ export function PlayerPage () {
   // One that is live but not running is being recovered.
   const finished = !gone && !isLive(recording)
 
+  useKeepPlace()
   useEffect(() => { if (gone) goBack() }, [gone])
   useLayoutEffect(() => {
     if (!finished) return

@@ -8,6 +8,9 @@ import { itemRenameRequested, selectNameProblem } from '@core/folders'
 import { MOST_TITLE_LENGTH } from '@core/recordings'
 import { colors, radius, size, space, type } from '@styles'
 
+// Not quite transparent, which Android can take for no colour at all.
+const NO_INK = `${colors.ground}01`
+
 /**
  * The title, edited in place. The field lies unseen over it until it has the focus, and is uncontrolled, which leaves
  * Japanese composition alone. Leaving the field or the page saves. A blank title is dropped; one too long stays to be shortened.
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
   box: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.s },
   unseen: { opacity: 0 },
   field: {
-    ...type.body, position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', paddingVertical: 0, paddingHorizontal: space.s, color: 'transparent'
+    ...type.body, position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', paddingVertical: 0, paddingHorizontal: space.s, color: NO_INK
   },
   editing: { color: colors.text, borderWidth: size.hairline, borderColor: colors.outline, borderRadius: radius.s, backgroundColor: colors.field },
   wrong: { borderColor: colors.failure },

@@ -20,7 +20,7 @@ function SkipButton ({ direction }) {
   const { skipSeconds: seconds } = useSelector(selectSettings)
   return (
     <Touchable label={t(direction > 0 ? 'player.skipForward' : 'player.skipBack', { seconds })} style={styles.button} onPress={() => dispatch(skipRequested(direction))}>
-      <View style={direction > 0 && styles.mirrored}><Icon name='replay' size={size.target - space.xs} /></View>
+      <View style={direction > 0 && styles.mirrored}><Icon name='replay' size={size.target} /></View>
       <Text aria-hidden variant='badge' allowFontScaling={false} style={styles.seconds}>{seconds}</Text>
     </Touchable>
   )

@@ -1,0 +1,228 @@
+/* eslint-env jest */
+import { captureRequested } from '@core/capture'
+import { deleteRequested, recordingChanged } from '@core/recordings'
+import { settingsChanged } from '@core/settings'
+import { THREE_HOURS_MS, launchPlayer, openPlayer } from '@tests/support/player'
+import {
+  closeRequested, pauseRequested, pinPlayRequested, playerLeft, playerOpened, playRequested, scrubbed, seekRequested, selectHeardPin,
+  selectPlayback, selectPosition, skipRequested
+} from '.'
+
+async function playing (options) {
+  const app = await openPlayer(await launchPlayer(options))
+  app.dispatch(playRequested())
+  return [app, app.device.speaker]
+}
+
+const storedPosition = (app, id = 'lecture') => JSON.parse(app.disk.values.library[`recording/${id}`]).positionMs
+
+describe('where listening stopped', () => {
+  test.each([
+    ['a pause', pauseRequested()],
+    ['leaving the Player', playerLeft()],
+    ['closing the bottom bar', closeRequested()],
+    ['opening another recording', playerOpened({ recordingId: 'talk' })],
+    ['starting to record', captureRequested({ format: 'wav' })]
+  ])('is kept by %s, and the next launch opens there, paused', async (_, action) => {
+    const [app, speaker] = await playing()
+    speaker.advance(10740000)
+    speaker.position += 40
+    app.dispatch(action)
+    const next = await openPlayer(await app.restart())
+    expect(next.device.speaker).toMatchObject({ path: 'audio/lecture.wav', position: 10740040, playing: false })
+    expect(selectPosition(next.state)).toBe(10740040)
+  })
+
+  test('is not written while it moves, and nothing but the playhead changes', async () => {
+    const operations = []
+    const [app, speaker] = await playing({ onOperation: ({ name, run }) => operations.push(name) && run() })
+    await app.settle()
+    const before = app.state
+    operations.length = 0
+    for (let tick = 0; tick < 600; tick++) speaker.advance(100)
+    await app.settle()
+    expect(operations).toEqual([])
+    expect(Object.keys(before).filter(key => before[key] !== app.state[key])).toEqual(['playhead'])
+  })
+
+  test('at the end is the end, and Play starts again', async () => {
+    const [app, speaker] = await playing()
+    speaker.advance(THREE_HOURS_MS - 30)
+    speaker.emit({ type: 'ended' })
+    await app.settle()
+    expect(selectPlayback(app.state).playing).toBe(false)
+    expect(storedPosition(app)).toBe(THREE_HOURS_MS)
+    app.dispatch(playRequested())
+    expect(speaker.heard).toEqual([0, 0])
+  })
+})
+
+test('playback goes on after leaving, and coming back does not disturb it', async () => {
+  const [app, speaker] = await playing()
+  speaker.advance(5000)
+  app.dispatch(playerLeft())
+  await openPlayer(app)
+  expect(speaker).toMatchObject({ playing: true, position: 5000, heard: [0] })
+})
+
+test('skips follow the setting, and stop at both ends', async () => {
+  const [app, speaker] = await playing()
+  app.dispatch(skipRequested(1))
+  app.dispatch(settingsChanged({ skipSeconds: 10 }))
+  app.dispatch(skipRequested(-1))
+  app.dispatch(skipRequested(-1))
+  expect(speaker.heard).toEqual([0, 15000, 5000, 0])
+  app.dispatch(seekRequested(THREE_HOURS_MS - 4000))
+  app.dispatch(skipRequested(1))
+  expect(speaker).toMatchObject({ playing: false, position: THREE_HOURS_MS })
+})
+
+test('the speed holds across pins, recordings and launches, and only the five are taken', async () => {
+  const [app, speaker] = await playing({ pins: { a: 7000 } })
+  app.dispatch(settingsChanged({ lastSpeed: 2 }))
+  app.dispatch(settingsChanged({ lastSpeed: 3 }))
+  app.dispatch(pinPlayRequested({ pinId: 'a' }))
+  expect(speaker.speed).toBe(2)
+  expect((await openPlayer(await app.restart(), 'talk')).device.speaker.speed).toBe(2)
+})
+
+test('a scrub holds the playhead, and the sound follows when it ends', async () => {
+  const [app, speaker] = await playing()
+  app.dispatch(scrubbed(90000))
+  speaker.advance(100)
+  expect([selectPosition(app.state), speaker.position]).toEqual([90000, 100])
+  app.dispatch(playerLeft())
+  speaker.advance(100)
+  expect(selectPosition(app.state)).toBe(90100)
+})
+
+describe('while the audio loads', () => {
+  async function loading () {
+    const app = await launchPlayer({ pins: { a: 3000, b: 7000, c: 10740000 }, settings: { lastSpeed: 1.5 } })
+    app.device.speaker.held = true
+    app.dispatch(playerOpened({ recordingId: 'lecture' }))
+    await app.settle()
+    return [app, app.device.speaker]
+  }
+
+  test('the last of several taps wins, and nothing else is heard', async () => {
+    const [app, speaker] = await loading()
+    for (const pinId of ['a', 'c', 'b']) app.dispatch(pinPlayRequested({ pinId }))
+    speaker.finishLoading()
+    await app.settle()
+    expect(speaker).toMatchObject({ heard: [7000], speed: 1.5 })
+  })
+
+  test.each([
+    ['Pause', pauseRequested()],
+    ['another recording', playerOpened({ recordingId: 'talk' })],
+    ['Record', captureRequested({ format: 'wav' })],
+    ['a delete', deleteRequested({ recordingIds: ['lecture'] })]
+  ])('%s calls off a Play', async (_, action) => {
+    const [app, speaker] = await loading()
+    const { finishLoading } = speaker
+    speaker.held = false
+    app.dispatch(playRequested())
+    app.dispatch(action)
+    finishLoading()
+    await app.settle()
+    expect(speaker.heard).toEqual([])
+    expect(selectPlayback(app.state).playing).toBe(false)
+  })
+})
+
+describe('the lock screen', () => {
+  test('follows the title, the image and the skip interval', async () => {
+    const [app, speaker] = await playing()
+    expect(speaker.controls).toEqual({ title: 'lecture', imageUri: null, durationMs: THREE_HOURS_MS, skipSeconds: 15 })
+    app.dispatch(recordingChanged({ id: 'lecture', title: 'Entropy' }))
+    expect(speaker.controls.title).toBe('Entropy')
+    app.dispatch(recordingChanged({ id: 'lecture', imageUri: 'extras/lecture/a.jpg' }))
+    app.dispatch(settingsChanged({ skipSeconds: 30 }))
+    expect(speaker.controls).toMatchObject({ imageUri: 'extras/lecture/a.jpg', skipSeconds: 30 })
+  })
+
+  test('drives playback', async () => {
+    const [, speaker] = await playing({ pins: { a: 20000, b: 60000 } })
+    for (const command of ['skipForward', 'nextPin', 'nextPin', 'previousPin', 'skipBack', 'pause', 'seek', 'play']) {
+      speaker.emit({ type: 'remote', command, positionMs: 1234 })
+    }
+    expect(speaker.heard).toEqual([0, 15000, 20000, 60000, 20000, 5000, 1234])
+  })
+
+  test('does nothing once playback is closed', async () => {
+    const [app, speaker] = await playing()
+    app.dispatch(closeRequested())
+    speaker.emit({ type: 'remote', command: 'play' })
+    await app.settle()
+    expect(speaker).toMatchObject({ playing: false, controls: null })
+    expect(app.notice).toBeUndefined()
+  })
+})
+
+test('a call pauses, and keeps the place', async () => {
+  const [app, speaker] = await playing()
+  speaker.advance(4200)
+  speaker.emit({ type: 'paused' })
+  await app.settle()
+  expect(selectPlayback(app.state).playing).toBe(false)
+  expect(storedPosition(app)).toBe(4200)
+})
+
+test('deleting what is playing stops it, and deleting another does not', async () => {
+  const [app, speaker] = await playing()
+  app.dispatch(deleteRequested({ recordingIds: ['talk'] }))
+  expect(speaker.playing).toBe(true)
+  app.dispatch(deleteRequested({ recordingIds: ['lecture'] }))
+  await app.settle()
+  expect(speaker).toMatchObject({ playing: false, path: null })
+  expect(selectPlayback(app.state).recordingId).toBeNull()
+  expect(app.disk.values.library['recording/lecture']).toBeUndefined()
+})
+
+test('while recording, notes can be gone through but nothing plays until Stop', async () => {
+  const [app, speaker] = await playing({ pins: { a: 7000 } })
+  await app.startRecording()
+  await openPlayer(app)
+  app.dispatch(pinPlayRequested({ pinId: 'a' }))
+  expect(app.notice).toBe('player.notWhileRecording')
+  expect(selectHeardPin(app.state).id).toBe('a')
+  expect(speaker).toMatchObject({ playing: false, path: null })
+  await app.stopRecording()
+  app.dispatch(playRequested())
+  await app.settle()
+  expect(speaker.heard).toEqual([0, 7000])
+})
+
+test('with the audio file missing, a pin can still be chosen to read', async () => {
+  const app = await launchPlayer({ pins: { a: 7000 } })
+  await app.device.files.remove('audio/lecture.wav')
+  await openPlayer(app)
+  app.dispatch(pinPlayRequested({ pinId: 'a' }))
+  expect(selectPlayback(app.state)).toMatchObject({ status: 'missing', playing: false })
+  expect(selectHeardPin(app.state).id).toBe('a')
+})
+
+test.each(['load', 'play'])('a %s that fails says why, and Play tries again from the same place', async method => {
+  const app = await launchPlayer({ pins: { a: 7000 } })
+  const { speaker } = app.device
+  const broken = jest.spyOn(speaker, method).mockRejectedValue(new Error('No decoder'))
+  await openPlayer(app)
+  app.dispatch(pinPlayRequested({ pinId: 'a' }))
+  await app.settle()
+  expect(selectPlayback(app.state)).toMatchObject({ status: 'failed', reason: 'No decoder', playing: false })
+  broken.mockRestore()
+  app.dispatch(playRequested())
+  await app.settle()
+  expect(speaker.heard).toEqual([7000])
+})
+
+test('a failure in the middle keeps the place that was last heard', async () => {
+  const [app, speaker] = await playing()
+  speaker.advance(9000)
+  speaker.position = 0
+  speaker.emit({ type: 'failed', error: new Error('Read error') })
+  await app.settle()
+  expect(selectPlayback(app.state)).toMatchObject({ status: 'failed', playing: false })
+  expect(storedPosition(app)).toBe(9000)
+})
