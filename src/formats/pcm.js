@@ -4,10 +4,10 @@ export const framesToMs = (frames, sampleRate) => Math.round(frames * 1000 / sam
 
 /** Reverses the byte order of 16-bit samples in place. `bytes` starts on a multiple of four. */
 export function swapBytes (bytes) {
-  const pairs = new Uint32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2)
+  const pairs = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2)
   for (let i = 0, count = pairs.length; i < count; i++) {
     const pair = pairs[i]
-    pairs[i] = (pair & 0x00ff00ff) << 8 | pair >>> 8 & 0x00ff00ff
+    pairs[i] = (pair & 0x00ff00ff) << 8 | pair >> 8 & 0x00ff00ff
   }
   if (bytes.length & 2) bytes.subarray(-2).reverse()
   return bytes

@@ -55,6 +55,7 @@ export const en = {
   },
   notification: {
     channel: 'Recording',
+    alertChannel: 'Recording problems',
     noPins: 'No pins yet',
     pins_one: '{{count}} pin, at {{time}}',
     pins_other: '{{count}} pins, the last at {{time}}'
@@ -118,6 +119,7 @@ export const ja = {
   },
   notification: {
     channel: '録音',
+    alertChannel: '録音のトラブル',
     noPins: 'ピンはまだありません',
     pins_one: 'ピン {{count}}件（{{time}}）',
     pins_other: 'ピン {{count}}件（最後は {{time}}）'

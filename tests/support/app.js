@@ -4,12 +4,8 @@ import os from 'node:os'
 import path from 'node:path'
 import { captureRequested, pinTapped, stopTapped } from '@core/capture'
 import { startApp } from '@core/store'
-import { createCaptureDevices } from './devices/capture'
-import { createExchangeDevices } from './devices/exchange'
+import { createDevice } from './device'
 import { createFiles } from './devices/files'
-import { createPhotoDevices } from './devices/photos'
-import { createPlaybackDevices } from './devices/playback'
-import { createSketchDevices } from './devices/sketch'
 import { createStorage } from './devices/storage'
 import { watchOperations } from './operations'
 
@@ -37,10 +33,7 @@ export function createDisk () {
  */
 export function startTestApp ({ disk = createDisk(), prepare = () => {}, onOperation } = {}) {
   const operations = watchOperations({ files: createFiles(disk), storage: createStorage(disk) }, onOperation)
-  const device = { ...operations.device, system: { preferredLanguage: () => 'en', declareLanguage () {}, claimLibrary: async () => true } }
-  for (const create of [createCaptureDevices, createPlaybackDevices, createSketchDevices, createPhotoDevices, createExchangeDevices]) {
-    Object.assign(device, create({ disk, files: device.files }))
-  }
+  const device = createDevice(disk, operations.device)
   prepare(device)
   const { store, task } = startApp(device)
 

@@ -17,7 +17,7 @@ function describe (state) {
   return {
     recordingId,
     alert,
-    channelName: i18n.t('capture.notification.channel'),
+    channelName: i18n.t(alert ? 'capture.notification.alertChannel' : 'capture.notification.channel'),
     title: i18n.t(phase === 'paused' ? 'capture.paused' : 'capture.recording'),
     body: alert ? i18n.t(`capture.pausedBy.${pausedBy}`) : pinsText,
     actions: ['pin', phase === 'paused' ? 'resume' : 'pause', 'stop'].map(id => ({ id, label: i18n.t(`capture.${id}`) }))

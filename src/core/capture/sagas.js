@@ -64,7 +64,7 @@ function * end (intake, { discard, warning, reason }) {
   const recording = yield call(closePart, intake.writer)
   if (warning) {
     yield put(noticeShown({ key: warning, values: { reason }, failure: true, sticky: true }))
-    const channelName = i18n.t('capture.notification.channel')
+    const channelName = i18n.t('capture.notification.alertChannel')
     yield call(notify, 'tell', { channelName, title: i18n.t('capture.stopped.title'), body: i18n.t(warning, { reason }) })
   } else if (!recording) {
     yield put(noticeShown({ key: 'capture.nothingRecorded' }))

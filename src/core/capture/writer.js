@@ -19,15 +19,16 @@ export function createWriter (files, recording, onFailure) {
 
   const unwritten = []
   const unwrittenPeaks = []
-  const recentPeaks = []
   const count = { taken: 0, queued: 0, written: 0, declared: 0, peaks: 0 }
+  let recentPeaks = []
   let queue = Promise.resolve()
   let failure = null
 
   const meter = createPeakMeter(recording, peak => {
     count.peaks++
     unwrittenPeaks.push(peak)
-    if (recentPeaks.push(peak) > RECENT_PEAKS) recentPeaks.shift()
+    // Frozen, so that the store takes it without looking through it.
+    recentPeaks = Object.freeze(recentPeaks.concat(peak).slice(-RECENT_PEAKS))
   })
 
   async function writeAudio () {
@@ -72,7 +73,7 @@ export function createWriter (files, recording, onFailure) {
     recordingId: recording.id,
     elapsedMs,
     fileBytes: () => headerBytes + count.taken,
-    reading: level => ({ elapsedMs: elapsedMs(), level, peaks: [...recentPeaks], firstPeak: count.peaks - recentPeaks.length }),
+    reading: level => ({ elapsedMs: elapsedMs(), level, peaks: recentPeaks, firstPeak: count.peaks - recentPeaks.length }),
 
     open: () => files.write(fileUri, headerFor(0), 0),
 

@@ -1,0 +1,12 @@
+import { createCaptureDevices } from './devices/capture'
+import { createExchangeDevices } from './devices/exchange'
+import { createPhotoDevices } from './devices/photos'
+import { createPlaybackDevices } from './devices/playback'
+import { createSketchDevices } from './devices/sketch'
+
+/** A whole device for Node around the given files and storage. */
+export function createDevice (disk, { files, storage }) {
+  const system = { preferredLanguage: () => 'en', declareLanguage () {}, claimLibrary: async () => true }
+  const others = [createCaptureDevices, createPlaybackDevices, createSketchDevices, createPhotoDevices, createExchangeDevices]
+  return Object.assign({ files, storage, system }, ...others.map(create => create({ disk, files })))
+}
