@@ -118,7 +118,7 @@ export function setSpeed (next) {
   updateControls()
 }
 
-/** `{ title, imageUri, durationMs }` for the lock screen, which shows them once playback has started. */
+/** `{ title, imageUri, durationMs }`, shown on the lock screen once playback has started. `imageUri` is a stored path or null. */
 export function showControls (shown) {
   details = shown
   updateControls()

@@ -9,8 +9,8 @@ let emit = () => {}
 let details = null
 let ticker
 
-// The file that is loading or loaded: `{ loading, resolve, reject, ready, playing, started }`.
-// `playing` is what the app asked for, which tells the system's pauses from its own.
+// The file that is loading or loaded: `{ loading, resolve, reject, ready, playing, sounding, started }`. `playing` is
+// what the app asked for. `sounding` is what the element was told, which tells the system's pauses from the app's.
 let track = null
 
 const elementError = () => new Error(audio.error?.message || 'The audio could not be played')
@@ -43,8 +43,8 @@ const handlers = {
     updateControls()
   },
   play: () => !track.playing && !audio.paused && emit({ type: 'remote', command: 'play' }),
-  pause: () => track.playing && audio.paused && !audio.ended && !audio.error && halt({ type: 'paused' }),
-  ended: () => track.playing && audio.ended && halt({ type: 'ended' }),
+  pause: () => track.sounding && audio.paused && !audio.ended && !audio.error && halt({ type: 'paused' }),
+  ended: () => track.sounding && audio.ended && halt({ type: 'ended' }),
   error: () => track.ready ? halt({ type: 'failed', error: elementError() }) : track.reject(elementError()),
   seeked: updateControls,
   ratechange: updateControls
@@ -87,13 +87,24 @@ export function load ({ path, layout }) {
   })
 }
 
+function seekOver () {
+  const waiting = new AbortController()
+  return new Promise(resolve => {
+    for (const type of ['seeked', 'emptied', 'error']) audio.addEventListener(type, resolve, { signal: waiting.signal })
+  }).finally(() => waiting.abort())
+}
+
 export async function play () {
   const mine = track
   if (!mine) return
   setPlaying(true)
   try {
     if (!mine.ready) await mine.loading
-    if (mine.playing) await audio.play()
+    // Started during a seek, Chromium first sounds a moment from the old position.
+    while (mine.playing && audio.seeking && !audio.error) await seekOver()
+    if (!mine.playing) return
+    mine.sounding = true
+    await audio.play()
   } catch (error) {
     if (track !== mine || error.name === 'AbortError') return
     pause()
@@ -104,6 +115,7 @@ export async function play () {
 export function pause () {
   if (!track) return
   audio.pause()
+  track.sounding = false
   setPlaying(false)
 }
 
