@@ -26,6 +26,7 @@ function Paper ({ pinId, tool, width }) {
 
   useEffect(() => {
     if (status !== 'asked') return
+    // A timer runs after a promise that has already settled, so the message shows only if there really is a wait.
     const slow = setTimeout(setStatus, 0, 'loading')
     prepare().then(() => 'ready', () => 'failed').then(outcome => {
       clearTimeout(slow)

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     borderWidth: size.hairline,
     borderColor: colors.outline,
-    outlineColor: colors.accent,
+    outlineColor: colors.muted,
     borderRadius: radius.m,
     color: colors.text,
     backgroundColor: colors.ground,

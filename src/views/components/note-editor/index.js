@@ -24,7 +24,12 @@ function Editor ({ pin, keepClear }) {
   const textOnly = typing && room.tight
   const save = () => { dispatch(noteSaveRequested()) }
   useBackKey(save)
-  useEffect(() => setTool(tool => tool === ERASER ? FIRST_TOOL : tool), [pin.id])
+
+  // The next note keeps the sheet's height and the pen's colour.
+  useEffect(() => {
+    setTyping(false)
+    setTool(tool => tool === ERASER ? FIRST_TOOL : tool)
+  }, [pin.id])
 
   return (
     <HalfSheet
@@ -36,7 +41,7 @@ function Editor ({ pin, keepClear }) {
       header={<Header pinId={pin.id} onSave={save} />}
     >
       <Field key={pin.id} pin={pin} autoFocus={room.keyboardUp} onTyping={setTyping}>
-        {textOnly && <Button icon='gesture' label={t('notes.draw')} onPress={() => Keyboard.dismiss()} />}
+        {(textOnly || room.keyboardUp) && <Button icon='gesture' label={t('notes.draw')} onPress={() => Keyboard.dismiss()} />}
       </Field>
       <View style={[styles.drawing, textOnly && styles.away]}>
         <Canvas key={pin.id} pin={pin} tool={tool} width={room.width} edgeToEdge={pulledUp} />

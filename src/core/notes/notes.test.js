@@ -1,0 +1,365 @@
+/* eslint-env jest */
+import fs from 'node:fs'
+import { cancelConfirmed, pauseTapped } from '@core/capture'
+import { pinDeleteRequested, selectPin, selectPins } from '@core/pins'
+import { INKS, PEN_WIDTH } from '@formats/strokes'
+import { launchApp } from '@tests/support/app'
+import {
+  ERASER, createPen, noteClosed, noteDiscarded, noteNudged, noteOpened, noteSaveRequested, selectCanUndo, selectNoteOffset, selectNoteText,
+  selectShownStrokes, strokesChanged, strokesUndone, textTyped
+} from '.'
+
+const level = (y, color = INKS.black) => ({ color, width: PEN_WIDTH, points: [[0.1, y], [0.9, y]] })
+const [A, B, C] = [0.2, 0.5, 0.8].map(y => level(y))
+
+const shown = app => selectShownStrokes(app.state)
+const current = (app, pin) => selectPin(app.state, pin.recordingId, pin.id)
+const pictured = (app, pin) => JSON.parse(fs.readFileSync(app.device.files.absolutePath(current(app, pin).drawingUri), 'utf8'))
+const pngFiles = app => fs.readdirSync(app.disk.root, { recursive: true }).filter(name => name.endsWith('.png'))
+const keysOf = (app, kind) => Object.keys(app.disk.values.notes).filter(key => key.includes(`/${kind}/`))
+const untilSaved = app => app.until(({ notes }) => Object.keys(notes.drafts).length === 0).then(app.settle)
+
+async function openNote (options) {
+  const app = await launchApp(options)
+  await app.startRecording()
+  app.device.microphone.speak(3000)
+  return { app, pin: await app.pin() }
+}
+
+function write (app, text, strokes) {
+  app.dispatch(textTyped(text))
+  if (strokes) app.dispatch(strokesChanged(strokes))
+}
+
+async function save (app) {
+  app.dispatch(noteSaveRequested())
+  await app.until(({ notes }) => !notes.editor?.saving)
+  await app.settle()
+}
+
+async function reopen (app, pin) {
+  app.dispatch(noteOpened({ recordingId: pin.recordingId, pinId: pin.id }))
+  await app.until(({ notes: { editor } }) => editor.storedStrokes || editor.drawingDamaged)
+}
+
+async function savedNote (options) {
+  const { app, pin } = await openNote(options)
+  write(app, 'old', [A, B])
+  await save(app)
+  await reopen(app, pin)
+  return { app, pin }
+}
+
+/** Makes each PNG wait until what this returns is called. */
+function holdPngs (app) {
+  const { toPng } = app.device.sketch
+  let release
+  const released = new Promise(resolve => { release = resolve })
+  app.device.sketch.toPng = strokes => released.then(() => toPng(strokes))
+  return release
+}
+
+describe('saving', () => {
+  test('writes text, strokes and PNG before the editor closes, at the offset of the tap', async () => {
+    const { app, pin } = await openNote()
+    app.device.microphone.speak(5000)
+    write(app, 'key point', [A])
+    app.dispatch(noteSaveRequested())
+    await app.until(({ notes }) => !notes.editor)
+    await app.kill()
+    const next = await launchApp({ disk: app.disk, prepare: device => { device.sketch.toPng = () => Promise.reject(new Error('Too late')) } })
+    expect(current(next, pin)).toMatchObject({ text: 'key point', offsetMs: 3000 })
+    expect(pictured(next, pin)).toEqual([A])
+    await reopen(next, pin)
+    expect(shown(next)).toEqual([A])
+  })
+
+  test('keeps an empty pin, and stores nothing for an empty drawing', async () => {
+    const { app, pin } = await savedNote()
+    write(app, '', [])
+    await save(app)
+    expect(current(app, pin)).toMatchObject({ text: '', drawingUri: null })
+    expect([...pngFiles(app), ...keysOf(app, 'strokesJson'), ...keysOf(app, 'draft')]).toEqual([])
+  })
+
+  test('an edit gets a new PNG in place of the old; typing alone keeps it', async () => {
+    const { app, pin } = await savedNote()
+    const { drawingUri } = current(app, pin)
+    write(app, 'typed')
+    await save(app)
+    expect(current(app, pin)).toMatchObject({ text: 'typed', drawingUri })
+    await reopen(app, pin)
+    app.dispatch(strokesChanged([C]))
+    app.dispatch(noteSaveRequested())
+    await save(app)
+    expect(pngFiles(app)).toEqual([current(app, pin).drawingUri])
+    expect(pngFiles(app)).not.toEqual([drawingUri])
+    expect(pictured(app, pin)).toEqual([C])
+  })
+
+  test('takes in what is typed and drawn while it runs', async () => {
+    const { app, pin } = await openNote()
+    const release = holdPngs(app)
+    write(app, 'first', [A])
+    app.dispatch(noteSaveRequested())
+    await app.settle()
+    write(app, 'second', [A, B])
+    release()
+    await app.until(({ notes }) => !notes.editor)
+    expect(current(app, pin).text).toBe('second')
+    expect(pictured(app, pin)).toEqual([A, B])
+  })
+
+  test.each([
+    ['the PNG', ({ name, args }) => name === 'files.write' && args[0].endsWith('.png')],
+    ['the strokes', ({ name, args }) => name === 'notes.setMany' && Object.keys(args[0]).some(key => key.includes('/strokesJson/'))],
+    ['the pin', ({ name, args }) => name === 'notes.setMany' && Object.entries(args[0]).some(([key, text]) => key.includes('/pin/') && text.includes('"new"'))]
+  ])('when %s cannot be written, says why, keeps the old note and loses nothing', async (_, isHit) => {
+    let failing = false
+    const { app, pin } = await savedNote({ onOperation: call => failing && isHit(call) ? Promise.reject(new Error('Disk full')) : call.run() })
+    failing = true
+    write(app, 'new', [C])
+    await save(app)
+    expect(app.state.notes.editor.problem).toEqual({ key: 'notes.saveFailed', values: { reason: 'Disk full' } })
+    expect([current(app, pin).text, pictured(app, pin)]).toEqual(['old', [A, B]])
+    failing = false
+    await save(app)
+    expect([app.state.notes.editor, current(app, pin).text, pictured(app, pin)]).toEqual([null, 'new', [C]])
+  })
+
+  test('a kill at any step leaves the note wholly old or wholly new, and the next launch finishes it', async () => {
+    const seen = new Set()
+    for (let step = 0, killed = true; killed; step++) {
+      let left = Infinity
+      const { app, pin } = await savedNote({ onOperation: ({ run, die }) => left-- === 0 ? void die() : run() }) // eslint-disable-line no-void
+      await app.stopRecording()
+      await reopen(app, pin)
+      write(app, 'new', [C])
+      await app.settle()
+      left = step
+      killed = await Promise.race([save(app).then(() => left < 0), app.died.then(() => true)])
+      await app.kill()
+      const { text, drawingUri } = JSON.parse(app.disk.values.notes[`${pin.recordingId}/pin/${pin.id}`])
+      expect(JSON.parse(fs.readFileSync(app.device.files.absolutePath(drawingUri), 'utf8'))).toEqual(text === 'old' ? [A, B] : [C])
+      seen.add(text)
+      const next = await launchApp({ disk: app.disk })
+      await untilSaved(next)
+      expect([current(next, pin).text, pictured(next, pin), pngFiles(next).length]).toEqual(['new', [C], 1])
+    }
+    expect([...seen]).toEqual(['old', 'new'])
+  })
+
+  test('counts code points; too long blocks Save, and the text outlives a restart whole', async () => {
+    const { app, pin } = await openNote()
+    write(app, '𠮷'.repeat(2001))
+    await save(app)
+    expect(app.state.notes.editor.problem.key).toBe('notes.tooLong')
+    const next = await app.restart()
+    expect(selectNoteText(next.state, current(next, pin))).toBe('𠮷'.repeat(2001))
+    await reopen(next, pin)
+    write(next, '𠮷'.repeat(2000))
+    await save(next)
+    expect(current(next, pin).text).toBe('𠮷'.repeat(2000))
+  })
+})
+
+describe('leaving the editor', () => {
+  test('Pin acts at once: the new note can be drawn on while the last is still being saved', async () => {
+    const { app, pin } = await openNote()
+    const release = holdPngs(app)
+    write(app, 'first', [A])
+    const second = await app.pin()
+    write(app, 'second', [B])
+    release()
+    await app.stopRecording()
+    await untilSaved(app)
+    expect(selectPins(app.state, pin.recordingId).map(({ text }) => text)).toEqual(['first', 'second'])
+    expect([pictured(app, pin), pictured(app, second)]).toEqual([[A], [B]])
+  })
+
+  test('a note that Stop cannot save stays as a draft, and reopens with its pin', async () => {
+    const { app, pin } = await openNote()
+    app.device.sketch.toPng = () => Promise.reject(new Error('No memory'))
+    write(app, 'kept', [A])
+    expect((await app.stopRecording()).status).toBe('saved')
+    expect(app.notice).toBe('notes.keptAsDraft')
+    await reopen(app, pin)
+    expect([selectNoteText(app.state, pin), shown(app)]).toEqual(['kept', [A]])
+  })
+
+  test('a note reopened during its own save shows the newer drawing throughout', async () => {
+    const { app, pin } = await savedNote()
+    const release = holdPngs(app)
+    write(app, 'new', [C])
+    app.dispatch(noteClosed())
+    await reopen(app, pin)
+    expect(shown(app)).toEqual([C])
+    release()
+    await untilSaved(app)
+    expect(shown(app)).toEqual([C])
+  })
+
+  test('discarding keeps the pin and its old note', async () => {
+    const { app, pin } = await savedNote()
+    write(app, 'new', [C])
+    app.dispatch(noteNudged(-1000))
+    app.dispatch(noteDiscarded())
+    const next = await app.restart()
+    expect(current(next, pin)).toMatchObject({ text: 'old', offsetMs: 3000 })
+    expect(pictured(next, pin)).toEqual([A, B])
+  })
+
+  test('Undo brings back a pin deleted with its editor open, with what was being drawn', async () => {
+    const { app, pin } = await savedNote()
+    write(app, 'new', [A, B, C])
+    app.dispatch(pinDeleteRequested(pin))
+    await app.until(({ notes }) => !notes.editor)
+    app.dispatch((await app.until(({ notices }) => notices[0]?.action)).dispatch)
+    await untilSaved(app)
+    expect([current(app, pin).text, pictured(app, pin)]).toEqual(['new', [A, B, C]])
+  })
+
+  test('Cancel during a save leaves no file or pin', async () => {
+    const { app } = await openNote()
+    const release = holdPngs(app)
+    write(app, 'doomed', [A])
+    app.dispatch(noteSaveRequested())
+    app.dispatch(cancelConfirmed())
+    await app.settle()
+    release()
+    await app.until(({ capture }) => capture.phase === 'idle')
+    await app.settle()
+    expect([pngFiles(app), app.disk.values.notes]).toEqual([[], {}])
+  })
+})
+
+test('Undo takes back each change, then the stored strokes one by one', async () => {
+  const { app } = await savedNote()
+  for (const strokes of [[A, B, C], [B, C], []]) app.dispatch(strokesChanged(strokes))
+  const steps = []
+  while (selectCanUndo(app.state)) {
+    app.dispatch(strokesUndone())
+    steps.push(shown(app))
+  }
+  expect(steps).toEqual([[B, C], [A, B, C], [A, B], [A], []])
+})
+
+test('strokes that cannot be read are left as they are, and the text can still be edited', async () => {
+  const { app, pin } = await savedNote()
+  app.dispatch(noteClosed())
+  const key = keysOf(app, 'strokesJson').find(key => key.endsWith('/0'))
+  app.disk.values.notes[key] = '[{"col'
+  await reopen(app, pin)
+  expect(app.state.notes.editor.drawingDamaged).toBe(true)
+  write(app, 'new', [C])
+  await save(app)
+  expect([current(app, pin).text, pictured(app, pin), app.disk.values.notes[key]]).toEqual(['new', [A, B], '[{"col'])
+})
+
+test('a pin is nudged within what has been recorded, and takes its new place in the list', async () => {
+  const { app, pin } = await openNote()
+  app.device.microphone.speak(1500)
+  const second = await app.pin()
+  const nudged = byMs => app.dispatch(noteNudged(byMs)) && selectNoteOffset(app.state)
+  app.device.microphone.speak(500)
+  app.dispatch(pauseTapped())
+  await app.until(({ capture }) => capture.phase === 'paused')
+  expect([1000, -1000, -9000, 1000].map(nudged)).toEqual([5000, 4000, 0, 1000])
+  await app.stopRecording()
+  await untilSaved(app)
+  expect(selectPins(app.state, pin.recordingId)).toMatchObject([{ id: second.id, offsetMs: 1000 }, { id: pin.id, offsetMs: 3000 }])
+  await reopen(app, pin)
+  expect(nudged(9000)).toBe(5000)
+})
+
+describe('the pen', () => {
+  function press (app, pin, tool, [start, ...rest]) {
+    const pen = createPen(app.store, pin.id, () => tool)
+    pen.attach()
+    pen.down(start)
+    pen.move(rest)
+    return pen
+  }
+
+  afterEach(() => jest.useRealTimers())
+
+  test('shows each move at once and dispatches nothing for it', async () => {
+    const { app, pin } = await openNote()
+    const pen = press(app, pin, 'red', [[0.1, 0.5]])
+    const { state } = app
+    let scene
+    pen.watch(next => { scene = next })
+    pen.move([[0.9, 0.5]])
+    expect(scene).toEqual({ strokes: [], wet: level(0.5, INKS.red) })
+    expect(app.state).toBe(state)
+    pen.up()
+    expect(scene).toEqual({ strokes: [level(0.5, INKS.red)] })
+  })
+
+  test('a stroke under way is on disk within half a second', async () => {
+    const { app, pin } = await openNote()
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
+    press(app, pin, 'black', A.points)
+    jest.advanceTimersByTime(400)
+    jest.useRealTimers()
+    const next = await app.restart()
+    await untilSaved(next)
+    expect(pictured(next, pin)).toEqual([A])
+  })
+
+  test.each([
+    ['Pin', app => app.pin()],
+    ['Stop', app => app.stopRecording()],
+    ['Save', save]
+  ])('a stroke under way survives %s, and goes no further', async (_, leave) => {
+    const { app, pin } = await openNote()
+    const pen = press(app, pin, 'black', A.points)
+    await leave(app)
+    pen.move([[0.5, 0.9]])
+    pen.up()
+    await untilSaved(app)
+    expect(pictured(app, pin)).toEqual([A])
+    expect(pngFiles(app)).toHaveLength(1)
+  })
+
+  test('a stroke under way goes with discarded changes', async () => {
+    const { app, pin } = await openNote()
+    const pen = press(app, pin, 'black', A.points)
+    app.dispatch(noteDiscarded())
+    pen.up()
+    await untilSaved(app)
+    expect(current(app, pin).drawingUri).toBe(null)
+  })
+
+  test('a long erasure is one step of Undo, and one that touches nothing is none', async () => {
+    const { app, pin } = await savedNote()
+    press(app, pin, ERASER, C.points).up()
+    expect(app.state.notes.drafts).toEqual({})
+    const pen = press(app, pin, ERASER, [[0.5, 0], [0.5, 0.3]])
+    pen.move([[0.5, 0.7]])
+    await app.until(() => shown(app).length === 4)
+    pen.move([[0.7, 0.1]])
+    pen.up()
+    app.dispatch(strokesUndone())
+    expect(shown(app)).toEqual([A, B])
+  })
+
+  test('Undo during a stroke takes that stroke back', async () => {
+    const { app, pin } = await savedNote()
+    const pen = press(app, pin, 'black', C.points)
+    app.dispatch(strokesUndone())
+    pen.move([[0.5, 0.9]])
+    pen.up()
+    expect(shown(app)).toEqual([A, B])
+  })
+
+  test('a stroke made before the stored ones have loaded goes on top of them', async () => {
+    const { app, pin } = await savedNote()
+    app.dispatch(noteClosed())
+    const loaded = reopen(app, pin)
+    press(app, pin, 'black', C.points).up()
+    expect(shown(app)).toBe(null)
+    await loaded
+    expect(shown(app)).toEqual([A, B, C])
+  })
+})
