@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Text } from '@components/text'
 import { MOST_NOTE_LENGTH, lengthProblem, selectEditor, selectNoteText, textTyped } from '@core/notes'
@@ -11,6 +11,7 @@ import { colors, radius, size, space, type } from '@styles'
 export function Field ({ pin, autoFocus, onTyping, children }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const { fontScale } = useWindowDimensions()
   const text = useSelector(state => selectNoteText(state, pin))
   const failure = useSelector(state => selectEditor(state)?.problem)
   const tooLong = lengthProblem(text)
@@ -31,7 +32,7 @@ export function Field ({ pin, autoFocus, onTyping, children }) {
         onChangeText={typed => dispatch(textTyped(typed))}
         onFocus={() => onTyping(true)}
         onBlur={() => onTyping(false)}
-        style={[styles.field, tooLong && styles.wrong]}
+        style={[styles.field, { minHeight: size.icon * fontScale }, tooLong && styles.wrong]}
       />
       {problem && <Text role='alert' variant='caption' color='failureText' style={styles.problem}>{t(problem.key, problem.values)}</Text>}
       <View style={styles.foot}>
@@ -49,10 +50,11 @@ const styles = StyleSheet.create({
     ...type.body,
     flexGrow: 1,
     flexShrink: 0,
-    flexBasis: size.target,
+    flexBasis: type.body.lineHeight,
+    boxSizing: 'content-box',
     marginHorizontal: space.m,
     paddingHorizontal: space.m,
-    paddingVertical: space.s,
+    paddingVertical: space.s + space.xxs,
     borderWidth: size.hairline,
     borderColor: colors.outline,
     outlineColor: colors.muted,

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, size, space } from '@styles'
 import { Controls, PinButton } from './controls'
@@ -5,11 +6,19 @@ import { Readout } from './readout'
 
 /** The whole Recorder in one line, which rides on top of the Note editor. */
 export function CompactBar ({ justPinned, onHeight }) {
+  // Large text makes the line taller, and would make it too long: Pin then goes without its word.
+  const [crowded, setCrowded] = useState(false)
+
+  function handleLayout ({ nativeEvent: { layout } }) {
+    onHeight(layout.height)
+    if (layout.height > size.row + space.xs) setCrowded(true)
+  }
+
   return (
-    <View style={styles.bar} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+    <View style={styles.bar} onLayout={handleLayout}>
       <Controls compact />
-      <Readout compact justPinned={justPinned} />
-      <PinButton compact justPinned={justPinned} />
+      <Readout compact crowded={crowded} justPinned={justPinned} />
+      <PinButton compact crowded={crowded} justPinned={justPinned} />
     </View>
   )
 }

@@ -27,7 +27,7 @@ export function Controls ({ compact }) {
   )
 }
 
-export function PinButton ({ compact, justPinned }) {
+export function PinButton ({ compact, crowded, justPinned }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { phase } = useSelector(selectCapture)
@@ -35,21 +35,22 @@ export function PinButton ({ compact, justPinned }) {
     <Touchable
       label={t('capture.pin')}
       disabled={!isRunning(phase)}
-      style={[styles.pin, compact ? styles.compactPin : styles.largePin]}
+      style={[styles.pin, compact ? styles.compactPin : styles.largePin, crowded && styles.crowdedPin]}
       onPress={() => dispatch(pinTapped({ openNote: true }))}
     >
       <Icon name={justPinned ? 'check' : 'push-pin'} color='onDark' size={compact ? size.icon : size.iconLarge} />
-      <Text variant='display' color='onDark'>{t('capture.pin')}</Text>
+      {!crowded && <Text variant='display' color='onDark'>{t('capture.pin')}</Text>}
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.l, paddingVertical: space.m },
-  control: { flex: 1 },
+  control: { flex: 1, paddingHorizontal: space.s },
   compactControls: { flexDirection: 'row-reverse', gap: space.s },
   round: { borderWidth: size.hairline, borderColor: colors.outline, borderRadius: radius.round },
   pin: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.accent },
   largePin: { minHeight: size.row + space.xxl, gap: space.m, margin: space.l },
-  compactPin: { minWidth: '32%', minHeight: size.artwork, gap: space.xs, paddingHorizontal: space.s }
+  compactPin: { minWidth: '32%', minHeight: size.artwork, gap: space.xs, paddingHorizontal: space.s },
+  crowdedPin: { minWidth: size.row }
 })

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Navigate } from 'react-router-native'
 import { Button } from '@components/button'
@@ -40,12 +40,12 @@ function Recorder () {
         actions={<Button label={t('common.cancel')} color='muted' onPress={() => setCancelling(true)} />}
         footer={editing ? <CompactBar justPinned={justPinned} onHeight={setBarHeight} /> : <PinButton justPinned={justPinned} />}
       >
-        <View style={styles.content}>
+        <ScrollView bounces={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
           {editing ? <Warning /> : <Readout justPinned={justPinned} />}
           <LiveStrip />
           {!editing && <><Controls /><Warning /></>}
-          <PinList recordingId={recordingId} emptyText={t('capture.hint')} />
-        </View>
+          <View style={styles.pins}><PinList recordingId={recordingId} emptyText={t('capture.hint')} /></View>
+        </ScrollView>
       </Page>
       <NoteEditor keepClear={size.bar + barHeight} />
       {cancelling && (
@@ -76,5 +76,6 @@ export function RecorderPage () {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, overflow: 'hidden' }
+  content: { flexGrow: 1 },
+  pins: { flexGrow: 1, minHeight: size.row }
 })

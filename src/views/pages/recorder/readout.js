@@ -22,15 +22,16 @@ function Level ({ style }) {
   )
 }
 
-export function Readout ({ compact, justPinned }) {
+export function Readout ({ compact, crowded, justPinned }) {
   const { t } = useTranslation()
   const { phase } = useSelector(selectCapture)
+  const smallClock = crowded ? 'time' : 'clockSmall'
   return (
     <View style={compact ? styles.compact : styles.readout}>
       <Text variant={compact ? 'badge' : 'heading'} color={phase === 'recording' ? 'accentText' : 'muted'} numberOfLines={1} aria-live='polite'>
         {t(justPinned ? 'notes.pinned' : `capture.${phase}`)}
       </Text>
-      <Elapsed variant={compact ? 'clockSmall' : 'clock'} />
+      <Elapsed variant={compact ? smallClock : 'clock'} />
       <Level style={compact && styles.compactMeter} />
     </View>
   )
