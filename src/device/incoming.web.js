@@ -1,6 +1,7 @@
-import * as files from './files'
+/* global Worker */
 
-const CHUNK_BYTES = 2 * 1024 * 1024
+// Started with the app, so that importing works offline.
+const copier = new Worker(new URL('./browser/copy-worker.js', import.meta.url))
 
 /** No other app sends files to a web page. */
 export const listen = () => () => {}
@@ -16,11 +17,10 @@ export const choose = () => new Promise(resolve => {
   document.body.appendChild(input).click()
 })
 
-export async function copy ({ blob }, path) {
-  let at = 0
-  do await files.write(path, new Uint8Array(await blob.slice(at, at + CHUNK_BYTES).arrayBuffer()), at)
-  while ((at += CHUNK_BYTES) < blob.size)
-  await files.close(path)
-}
+/** One at a time. */
+export const copy = ({ blob }, path) => new Promise((resolve, reject) => {
+  copier.onmessage = ({ data: { message } }) => message === undefined ? resolve() : reject(new Error(message))
+  copier.postMessage({ blob, path })
+})
 
 export async function release () {}
