@@ -12,7 +12,7 @@ import { paths } from '@views/paths'
 export function ImportButton () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  return <IconButton icon='file-download' label={t('imports.import')} onPress={() => dispatch(importTapped())} once />
+  return <IconButton icon='file-download' label={t('imports.import')} onPress={() => dispatch(importTapped())} />
 }
 
 export function ImportStatus () {
