@@ -1,30 +1,18 @@
 /* eslint-env jest */
+import * as skia from '@shopify/react-native-skia'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import fc from 'fast-check'
 import { PNG } from 'pngjs'
 import { PixelRatio } from 'react-native'
 import { INKS, PEN_WIDTH } from '@formats/strokes'
 import { erase } from '@formats/strokes-erasing'
+import { createEasel } from './drawing/easel'
+import { makeSurface, within } from './drawing/paint'
+import { Pad, toPng } from './sketch'
 
-// The native half is stood in for by the library's own WebAssembly build, and by a view that keeps its last picture.
-jest.mock('@shopify/react-native-skia', () => ({
-  ...require('@shopify/react-native-skia/lib/commonjs/skia/types'),
-  Skia: require('@shopify/react-native-skia/lib/commonjs/skia/web').JsiSkApi(global.CanvasKit),
-  SkiaPictureView: class extends require('react').Component {
-    nativeId = 7
-    render () { return null }
-  }
-}))
+jest.mock('@shopify/react-native-skia', () => require('@tests/phone/fakes/native-skia'))
 
-let skia, Pad, toPng, createEasel, makeSurface, within
-
-beforeAll(async () => {
-  global.CanvasKit = await require('canvaskit-wasm/bin/full/canvaskit')()
-  skia = require('@shopify/react-native-skia')
-  ;({ Pad, toPng } = require('./sketch'))
-  ;({ createEasel } = require('./drawing/easel'))
-  ;({ makeSurface, within } = require('./drawing/paint'))
-})
+beforeAll(() => skia.start())
 
 const decode = bytes => PNG.sync.read(Buffer.from(bytes))
 const colorAt = ({ width, data }, x, y) => `#${data.toString('hex', 4 * (y * width + x), 4 * (y * width + x) + 4).toUpperCase()}`

@@ -10,9 +10,10 @@ import { PinList } from '@components/pin-list'
 import { LiveStrip } from '@components/wave-strip'
 import { cancelConfirmed, selectCapture } from '@core/capture'
 import { selectEditor } from '@core/notes'
+import { selectNotice } from '@core/notices'
 import { selectRecording } from '@core/recordings'
 import { Page } from '@layouts/page'
-import { size } from '@styles'
+import { size, space } from '@styles'
 import { useGoBack } from '@views/hooks/use-go-back'
 import { paths } from '@views/paths'
 import { CompactBar } from './compact-bar'
@@ -30,6 +31,8 @@ function Recorder () {
   const [cancelling, setCancelling] = useState(false)
   const [barHeight, setBarHeight] = useState(size.row)
   const editing = useSelector(state => selectEditor(state) !== null)
+  // Under a tall editor a notice lies over the top bar, which alone is too low for it.
+  const noticed = useSelector(state => Boolean(selectNotice(state)))
   const justPinned = useJustPinned(recordingId)
 
   return (
@@ -47,7 +50,7 @@ function Recorder () {
           <View style={styles.pins}><PinList recordingId={recordingId} emptyText={t('capture.hint')} /></View>
         </ScrollView>
       </Page>
-      <NoteEditor keepClear={size.bar + barHeight} />
+      <NoteEditor keepClear={size.bar + barHeight + (noticed ? space.xxl : 0)} />
       {cancelling && (
         <Dialog
           title={t('capture.discard.title')}
