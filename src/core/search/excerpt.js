@@ -21,7 +21,8 @@ export function excerptOf (text, needle) {
   const letters = Array.from(text)
   const at = fold(text).indexOf(needle)
   const start = lettersWithin(letters, at)
-  const end = lettersWithin(letters, at + needle.length - 1) + 1
+  // The match can end inside one letter, as in "㌔", or on two that fold into one, as in "ｷﾞ".
+  const end = Math.max(lettersWithin(letters, at + needle.length - 1) + 1, lettersWithin(letters, at + needle.length))
   const from = Math.max(0, start - LEAD_LENGTH)
   return {
     before: (from ? '…' : '') + oneLine(letters.slice(from, start)).trimStart(),

@@ -44,7 +44,7 @@ function NameSheet ({ title, confirmLabel, subject, request, onDismiss }) {
         />
         {refused && <Text variant='caption' color='failureText' role='alert' aria-live='polite'>{t(`common.name.${problem}`, { most })}</Text>}
       </View>
-      <SheetButtons label={confirmLabel} onPress={submit} onDismiss={onDismiss} />
+      <SheetButtons label={confirmLabel} once={!problem} onPress={submit} onDismiss={onDismiss} />
     </Sheet>
   )
 }

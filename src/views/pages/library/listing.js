@@ -18,6 +18,9 @@ const UNANCHORED = { disabled: true }
 // Every row drawn beyond the screen is drawn again at each keystroke of a search.
 const DRAW_DISTANCE = 2 * size.row
 
+// Left alone, the list draws its first screen two rows at a time, and lays the page out after each.
+const IN_ONE_PASS = { initialDrawBatchSize: 16 }
+
 const idOf = record => record.id
 const kindOf = record => isFolder(record) ? 'folder' : 'recording'
 
@@ -61,6 +64,7 @@ export function Listing ({ folderId, needle }) {
         initialScrollIndex={start?.index}
         initialScrollIndexParams={start}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={IN_ONE_PASS}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'

@@ -23,7 +23,7 @@ export function Row ({ item, name, details, picture, path, active, onOpen, onTas
     <View testID='library-row' style={styles.row}>
       <SwipeRow id={item.recordingId ?? item.folderId} actions={actions}>
         <View style={[styles.face, active && styles.active]}>
-          <RowTouchable label={[name, ...details, path].filter(Boolean).join(', ')} aria-current={active} style={styles.open} onPress={onOpen} once>
+          <RowTouchable label={[name, ...details, path].filter(Boolean).join(', ')} aria-current={active} style={styles.open} onPress={onOpen} once={!item.folderId}>
             {picture}
             <View style={styles.words}>
               <Text variant='label' numberOfLines={2}>{name}</Text>
