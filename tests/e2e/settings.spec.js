@@ -1,0 +1,58 @@
+import { expect, test } from './support'
+import { actOn } from './support/library'
+
+const stored = async app => JSON.parse((await app.values('library')).settings ?? '{}')
+
+test('with a default format, Record asks nothing and follows the settings; its row leads back to it', async ({ app }) => {
+  const page = await app.open({ library: { folders: [{ id: 'Maths' }] } })
+  const row = page.getByTestId('library-row')
+  await row.click()
+  await app.button('Settings').click()
+  for (const choice of ['WAV', '48 kHz', 'Stereo']) await app.button(choice).click()
+  await app.button('Back').click()
+  await app.button('Record').click()
+  await expect(app.button('Pin')).toBeEnabled()
+
+  await app.button('Back').click()
+  await expect(row).toContainText('Recording now')
+  await expect(row.getByRole('button').first()).toHaveAttribute('aria-current', 'true')
+  await actOn(app, (await app.recordings())[0].title, 'Delete')
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+  await expect(page.getByText('Stop the recording before you delete it.')).toBeVisible()
+  await row.click()
+  await app.untilElapsed(1)
+  await app.stopRecording()
+
+  const [recording] = await app.recordings()
+  expect(recording).toMatchObject({ format: 'wav', folderId: 'Maths' })
+  const file = await app.file(recording.fileUri)
+  expect([file.toString('latin1', 8, 12), file.readUInt16LE(22), file.readUInt32LE(24)]).toEqual(['WAVE', 2, 48000])
+})
+
+test('the language follows the system or the choice at once, and settings outlive a restart', async ({ app }) => {
+  const page = await app.open({ locale: 'ja-JP' })
+  await expect(page.getByText('録音はまだありません')).toBeVisible()
+  await app.button('設定').click()
+  await app.button('30秒').click()
+  await app.button('English').click()
+  await expect(app.button('30 s')).toHaveAttribute('aria-pressed', 'true')
+  await expect.poll(() => stored(app)).toMatchObject({ language: 'en', skipSeconds: 30 })
+
+  await page.reload()
+  await app.button('Settings').click()
+  await expect(app.button('30 s')).toHaveAttribute('aria-pressed', 'true')
+  await expect(page.getByRole('switch', { name: 'Cloud link' })).toBeDisabled()
+  await expect(page.getByText('no media store address')).toBeVisible()
+  await app.button('System').click()
+  await expect(page.getByRole('heading', { name: '設定' })).toBeVisible()
+})
+
+test('"remember this choice" becomes the default format', async ({ app }) => {
+  const page = await app.open()
+  await app.button('Record').click()
+  await page.getByRole('switch').click()
+  await app.button('CAF').click()
+  await app.button('Back').click()
+  await app.button('Settings').click()
+  await expect(app.button('CAF')).toHaveAttribute('aria-pressed', 'true')
+})
