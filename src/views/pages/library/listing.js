@@ -61,7 +61,7 @@ export function Listing ({ folderId, needle }) {
         keyExtractor={idOf}
         getItemType={kindOf}
         renderItem={renderItem}
-        initialScrollIndex={start?.index}
+        initialScrollIndex={start?.needle === needle ? start.index : undefined}
         initialScrollIndexParams={start}
         drawDistance={DRAW_DISTANCE}
         overrideProps={IN_ONE_PASS}
