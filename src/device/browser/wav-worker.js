@@ -6,9 +6,18 @@ import { blobAt } from './opfs'
 // The address says everything, so the browser may stop and restart this worker at any time.
 
 // A short answer makes the audio element ask for the next range. The first sound waits for one whole answer.
-const MOST_BYTES = 256 * 1024
+const MOST_BYTES = 128 * 1024
 
 const { pathname } = new URL('wav-view', self.location)
+
+// Opening a file takes about as long as reading a range of it, so the last one stays open.
+let opened = null
+
+async function fileFor (query) {
+  const key = String(query)
+  if (opened?.key !== key) opened = { key, file: await blobAt(query.get('path')) }
+  return opened.file
+}
 
 async function answer (query, range) {
   const layout = JSON.parse(query.get('layout'))
@@ -17,7 +26,7 @@ async function answer (query, range) {
   const from = Number(first)
   const to = Math.min(from + MOST_BYTES, last ? Number(last) + 1 : size, size)
   if (from >= to) return new Response(null, { status: 416, headers: { 'Content-Range': `bytes */${size}` } })
-  const file = await blobAt(query.get('path'))
+  const file = await fileFor(query)
   const read = async (at, length) => new Uint8Array(await file.slice(at, at + length).arrayBuffer())
   return new Response(await readView(read, layout, from, to), {
     status: 206,
