@@ -20,6 +20,7 @@ export const en = {
   missing: 'The audio file is missing. The notes can still be read and copied.',
   failed: 'The audio could not be played. Tap Play to try again. {{reason}}',
   recovered: 'Recovered after the app closed unexpectedly. The last moment may be missing.',
+  understood: 'Got it',
   copy: {
     label: 'Copy notes',
     drawing: '[drawing]',
@@ -56,6 +57,7 @@ export const ja = {
   missing: '音声ファイルが見つかりません。メモは読んだりコピーしたりできます。',
   failed: '音声を再生できませんでした。再生ボタンでもう一度試せます。{{reason}}',
   recovered: 'アプリの予期しない終了後に復元した録音です。最後の一瞬が欠けている場合があります。',
+  understood: '了解',
   copy: {
     label: 'メモをコピー',
     drawing: '［手書き］',

@@ -49,6 +49,14 @@ test('among 5,000 pins, the one being heard is kept in view unless the user is s
   await expect(heardRow(page)).toContainText('Note 3781')
   await expect(heardRow(page)).toBeInViewport({ ratio: 0.99 })
 
+  await page.mouse.move(200, 500)
+  await page.mouse.wheel(0, 5000)
+  await expect(heardRow(page)).not.toBeInViewport()
+  await app.button('Add Pin').click()
+  await expect(app.field('Note')).toBeVisible()
+  await expect(heardRow(page)).toBeInViewport({ ratio: 0.5 })
+  await app.button('Save').click()
+
   await app.button('2×').click()
   await app.button('Play').click()
   await page.mouse.move(200, 500)

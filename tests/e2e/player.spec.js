@@ -84,7 +84,13 @@ test('a lecture is gone through by its pins, and goes on behind the Library', as
 })
 
 test('pins and the title are changed on the Player, and the notes copied', async ({ app }) => {
-  const page = await openLecture(app, { pins: [[7000, 'First'], [60000, 'Sketch', true]], recording: { positionMs: 30000 } })
+  const page = await openLecture(app, { pins: [[7000, 'First'], [60000, 'Sketch', true]], recording: { positionMs: 30000, recovered: true } })
+
+  await test.step('a recovered recording says so until that is acknowledged', async () => {
+    await expect(page.getByRole('note')).toContainText('Recovered')
+    await app.button('Got it').click()
+    await expect(page.getByRole('note')).toBeHidden()
+  })
 
   await test.step('Add Pin, with Play still in reach', async () => {
     await app.button('Add Pin').click()

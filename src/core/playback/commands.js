@@ -4,7 +4,7 @@ import { placePin, selectPin } from '@core/pins'
 import { selectSettings } from '@core/settings'
 import { selectNextPin, selectOpenRecording, selectPlayback, selectPreviousPin } from './selectors'
 import {
-  pauseRequested, pinAddRequested, pinPlayRequested, playbackChanged, playerLeft, playRequested, seekRequested, skipRequested, stepRequested
+  pauseRequested, pinAddRequested, pinCued, pinPlayRequested, playerLeft, playRequested, seekRequested, skipRequested, stepRequested
 } from './slice'
 import { currentPosition, isAtEnd, jump, pause, play, storePosition } from './transport'
 
@@ -43,7 +43,7 @@ const responses = {
   * [pinAddRequested.type] (_, recordingId) {
     const pin = yield call(placePin, recordingId, yield call(currentPosition))
     if (!pin || (yield select(selectPlayback)).recordingId !== recordingId) return
-    yield put(playbackChanged({ cuedPinId: pin.id }))
+    yield put(pinCued(pin.id))
     yield put(noteOpened({ recordingId, pinId: pin.id }))
   }
 }

@@ -1,6 +1,5 @@
 import { getContext, select, takeEvery } from 'redux-saga/effects'
 import { recordingChanged } from '@core/recordings'
-import { selectSettings, settingsChanged } from '@core/settings'
 import { selectOpenRecording } from './selectors'
 import { playbackChanged } from './slice'
 
@@ -9,13 +8,13 @@ function * describe () {
   const recording = yield select(selectOpenRecording)
   if (!recording) return
   const { title, imageUri, durationMs } = recording
-  speaker.showControls({ title, imageUri, durationMs, skipSeconds: (yield select(selectSettings)).skipSeconds })
+  speaker.showControls({ title, imageUri, durationMs })
 }
 
 const changesLook = action => recordingChanged.match(action) && ('title' in action.payload || 'imageUri' in action.payload)
 const isLoaded = action => playbackChanged.match(action) && action.payload.status === 'ready'
 
-/** The lock screen follows the open recording's title and image, and the skip interval. */
+/** The lock screen follows the open recording's title and image. */
 export function * keepControlsCurrent () {
-  yield takeEvery([isLoaded, changesLook, settingsChanged.match], describe)
+  yield takeEvery([isLoaded, changesLook], describe)
 }

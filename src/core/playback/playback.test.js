@@ -132,14 +132,13 @@ describe('while the audio loads', () => {
 })
 
 describe('the lock screen', () => {
-  test('follows the title, the image and the skip interval', async () => {
+  test('follows the title and the image', async () => {
     const [app, speaker] = await playing()
-    expect(speaker.controls).toEqual({ title: 'lecture', imageUri: null, durationMs: THREE_HOURS_MS, skipSeconds: 15 })
+    expect(speaker.controls).toEqual({ title: 'lecture', imageUri: null, durationMs: THREE_HOURS_MS })
     app.dispatch(recordingChanged({ id: 'lecture', title: 'Entropy' }))
     expect(speaker.controls.title).toBe('Entropy')
     app.dispatch(recordingChanged({ id: 'lecture', imageUri: 'extras/lecture/a.jpg' }))
-    app.dispatch(settingsChanged({ skipSeconds: 30 }))
-    expect(speaker.controls).toMatchObject({ imageUri: 'extras/lecture/a.jpg', skipSeconds: 30 })
+    expect(speaker.controls.imageUri).toBe('extras/lecture/a.jpg')
   })
 
   test('drives playback', async () => {

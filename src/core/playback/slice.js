@@ -39,7 +39,7 @@ const closed = {
   scrubbing: false,
   // The pin that the user last went to. It counts as being heard until the playhead reaches a later one.
   cuedPinId: null,
-  // How many times the user has moved the playhead.
+  // How many times the user has gone to a place or a pin.
   jumps: 0
 }
 
@@ -55,6 +55,10 @@ const slice = createSlice({
     jumped (state, { payload: { pinId = null } }) {
       Object.assign(state, { scrubbing: false, cuedPinId: pinId, jumps: state.jumps + 1 })
     },
+    /** A pin's id. Marks it and brings it into view, while the sound goes on. */
+    pinCued (state, { payload: pinId }) {
+      Object.assign(state, { cuedPinId: pinId, jumps: state.jumps + 1 })
+    },
     /** The position under the finger. The sound stays where it is until `seekRequested`. */
     scrubbed (state) {
       Object.assign(state, { scrubbing: true, cuedPinId: null })
@@ -62,5 +66,5 @@ const slice = createSlice({
   }
 })
 
-export const { playbackOpened, playbackClosed, playbackChanged, jumped, scrubbed } = slice.actions
+export const { playbackOpened, playbackClosed, playbackChanged, jumped, pinCued, scrubbed } = slice.actions
 export const playbackReducer = slice.reducer

@@ -1,12 +1,11 @@
 /* global requestAnimationFrame, cancelAnimationFrame */
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 const QUIET_MS = 4000
 
 // A row that is wholly in view is left where it is. Any other is centred, or shown from its start if it is taller than the list.
 function reveal (list, index) {
-  const row = list?.getLayout(index)
-  if (!row) return
+  const row = list.getLayout(index)
   const top = list.getAbsoluteLastScrollOffset()
   const { height } = list.getWindowSize()
   if (row.y >= top && row.y + row.height <= top + height) return
@@ -20,39 +19,43 @@ function reveal (list, index) {
  */
 export function useFollow ({ pins, wantedId, jumps, held }) {
   const list = useRef(null)
-  const quiet = useRef(null)
-  const scrolledAway = useRef(false)
+  const { current: memory } = useRef({ frame: null, quiet: null, sight: null, abandoned: null })
   const [browsingAt, setBrowsingAt] = useState(null)
   const [followedId, setFollowedId] = useState(wantedId)
-  const [height, setHeight] = useState(0)
   const browsing = browsingAt === jumps
   if (!browsing && !held && followedId !== wantedId) setFollowedId(wantedId)
 
-  const index = pins.findIndex(pin => pin.id === followedId)
-  const [initialScrollIndex] = useState(index > 0 ? index : undefined)
-  const show = () => scrolledAway.current || reveal(list.current, Math.max(0, index))
-  const showLatest = useEffectEvent(show)
+  const index = Math.max(0, pins.findIndex(pin => pin.id === followedId))
+  const [initialScrollIndex] = useState(index || undefined)
+  const target = `${followedId} ${jumps}`
 
-  // Once the user has scrolled, the list stays there until there is another pin to follow.
-  useEffect(() => { scrolledAway.current = false }, [followedId, jumps])
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => showLatest())
-    return () => cancelAnimationFrame(frame)
-  }, [followedId, jumps, index, height])
-  useEffect(() => () => clearTimeout(quiet.current), [])
+  // Acts once for each target, and again if its row moves in the order or it or the list changes height.
+  // A target that the user has scrolled away from is left alone.
+  function follow () {
+    cancelAnimationFrame(memory.frame)
+    memory.frame = requestAnimationFrame(() => {
+      const row = list.current?.getLayout(index)
+      if (!row || memory.abandoned === target) return
+      const sight = [target, index, Math.round(row.height), Math.round(list.current.getWindowSize().height)].join()
+      if (sight !== memory.sight) reveal(list.current, index)
+      memory.sight = sight
+    })
+  }
 
   function browse () {
-    scrolledAway.current = true
+    memory.abandoned = target
     setBrowsingAt(jumps)
-    clearTimeout(quiet.current)
-    quiet.current = setTimeout(() => setBrowsingAt(null), QUIET_MS)
+    clearTimeout(memory.quiet)
+    memory.quiet = setTimeout(() => setBrowsingAt(null), QUIET_MS)
   }
+
+  useEffect(follow, [target, index])
+  useEffect(() => () => clearTimeout(memory.quiet), [memory])
 
   const listProps = {
     ref: list,
     initialScrollIndex,
-    onLoad: show,
-    onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
+    onCommitLayoutEffect: follow,
     onScrollBeginDrag: browse,
     onTouchMove: browse,
     onWheel: browse,

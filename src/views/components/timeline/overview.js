@@ -26,8 +26,9 @@ export function Overview ({ durationMs, pins, ...waveform }) {
 
   const markers = useMemo(() => {
     if (!width || !widest) return []
-    return markersOf(pins, (widest.width + space.xxs) / width * durationMs)
-      .map(marker => ({ ...marker, x: durationMs && Math.min(1, marker.offsetMs / durationMs) * width }))
+    const overhang = Math.max(0, widest.width / 2 - MARGIN)
+    return markersOf(pins, (widest.width + space.xxs + overhang) / width * durationMs)
+      .map(marker => ({ ...marker, x: clamp(durationMs && marker.offsetMs / durationMs * width, overhang, width - overhang) }))
   }, [pins, durationMs, width, widest])
 
   function handleTap ({ x, y }) {
@@ -46,7 +47,7 @@ export function Overview ({ durationMs, pins, ...waveform }) {
         </View>
         <Track durationMs={durationMs} width={width} {...waveform} />
         {markers.map(({ pinId, x, count }) => (
-          <View key={pinId} style={[styles.pin, { left: clamp(x, widest.width / 2 - MARGIN, width + MARGIN - widest.width / 2) - MARKER_BOX / 2 }]}>
+          <View key={pinId} style={[styles.pin, { left: x - MARKER_BOX / 2, height: widest.height + space.s }]}>
             <Marker testID='pin-marker' count={count} />
             <View style={styles.needle} />
           </View>
@@ -59,6 +60,6 @@ export function Overview ({ durationMs, pins, ...waveform }) {
 const styles = StyleSheet.create({
   overview: { paddingTop: space.s, paddingBottom: space.xs, paddingHorizontal: MARGIN },
   unseen: { alignSelf: 'flex-start', marginBottom: space.xs, opacity: 0 },
-  pin: { position: 'absolute', top: 0, width: MARKER_BOX, alignItems: 'center' },
+  pin: { position: 'absolute', top: 0, width: MARKER_BOX, alignItems: 'center', justifyContent: 'flex-end' },
   needle: { width: size.hairline, height: space.s, backgroundColor: colors.dark }
 })

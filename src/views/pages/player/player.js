@@ -46,7 +46,7 @@ export function Player ({ recording }) {
       <Title recording={recording} />
     </View>
   )
-  const actions = editing ? <PlayButton iconSize={size.iconLarge} /> : <IconButton icon='more-vert' label={t('common.more')} onPress={() => setShown('menu')} once />
+  const actions = editing ? <PlayButton iconSize={size.iconLarge} /> : <IconButton icon='more-vert' label={t('common.more')} onPress={() => setShown('menu')} />
 
   return (
     <>

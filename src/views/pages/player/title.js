@@ -69,7 +69,7 @@ export function Title ({ recording: { id, title } }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingVertical: space.xs },
+  title: { flex: 1, paddingVertical: space.xs, paddingLeft: space.xs },
   box: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.s },
   unseen: { opacity: 0 },
   field: {

@@ -54,7 +54,7 @@ export function Transport () {
 }
 
 const styles = StyleSheet.create({
-  transport: { paddingTop: space.s, paddingBottom: space.xs, paddingHorizontal: space.l, borderTopWidth: size.hairline, borderColor: colors.hairline },
+  transport: { gap: space.xxs, paddingTop: space.s, paddingBottom: space.xs, paddingHorizontal: space.l, borderTopWidth: size.hairline, borderColor: colors.hairline },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   button: { width: size.bar, height: size.bar, alignItems: 'center', justifyContent: 'center' },
   play: { width: size.row, height: size.row, borderWidth: space.xxs, borderColor: colors.text, borderRadius: radius.round },
