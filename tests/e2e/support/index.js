@@ -7,6 +7,15 @@ import { serveBuild, writeMicrophoneFile } from './browser'
 
 export { expect }
 
+/** The `app` fixture, for a test that needs a second one. */
+export async function useApp ({ site: { url, folder, microphoneFile } }, use) {
+  const app = driveApp({ url, microphoneFile, profile: fs.mkdtempSync(path.join(folder, 'profile-')) })
+  await use(app)
+  await app.close()
+  fs.rmSync(app.profile, { recursive: true, force: true })
+  expect(app.errors).toEqual([])
+}
+
 /** Gives each test `app`, on a new profile and not yet open. An uncaught error in the page fails the test. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
@@ -18,11 +27,5 @@ export const test = base.extend({
     fs.rmSync(folder, { recursive: true, force: true })
   }, { scope: 'worker' }],
 
-  app: async ({ site: { url, folder, microphoneFile } }, use) => {
-    const app = driveApp({ url, microphoneFile, profile: fs.mkdtempSync(path.join(folder, 'profile-')) })
-    await use(app)
-    await app.close()
-    fs.rmSync(app.profile, { recursive: true, force: true })
-    expect(app.errors).toEqual([])
-  }
+  app: useApp
 })
