@@ -12,9 +12,10 @@ function groupOf (profile) {
 
 // Counts the frames that the page has had from the microphone.
 function countFrames () {
-  const { set } = Object.getOwnPropertyDescriptor(window.MessagePort.prototype, 'onmessage')
+  const { get, set } = Object.getOwnPropertyDescriptor(window.MessagePort.prototype, 'onmessage')
   window.framesTaken = 0
   Object.defineProperty(window.MessagePort.prototype, 'onmessage', {
+    get,
     set (listener) {
       set.call(this, listener && (event => {
         window.framesTaken += (event.data?.byteLength ?? 0) / 2

@@ -14,5 +14,7 @@ export function swallowSecondTap (event) {
 export function isSecondTap (event) {
   if (!firstTap || performance.now() - firstTap.time > DOUBLE_TAP_MS) return false
   const { pageX, pageY } = placeOf(event)
-  return Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) < DOUBLE_TAP_DISTANCE
+  const near = Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) < DOUBLE_TAP_DISTANCE
+  if (!near) firstTap = null
+  return near
 }

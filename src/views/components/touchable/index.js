@@ -4,9 +4,9 @@ import { isSecondTap, swallowSecondTap } from './double-tap'
 
 /**
  * Anything that can be tapped, with pressed and disabled looks. `label` is its accessible name where its text is not.
- * `once` makes a double tap count as one. Inside a SwipeRow, pass gesture-handler's Pressable as `as`.
+ * `once` makes a double tap count as one.
  */
-export function Touchable ({ as: Component = Pressable, label, role = 'button', once, disabled, onPress, style, ...props }) {
+export function Touchable ({ label, role = 'button', once, disabled, onPress, style, ...props }) {
   function handlePress (event) {
     if (isSecondTap(event)) return
     if (once) swallowSecondTap(event)
@@ -14,7 +14,7 @@ export function Touchable ({ as: Component = Pressable, label, role = 'button', 
   }
 
   return (
-    <Component
+    <Pressable
       role={role}
       aria-label={label}
       aria-disabled={disabled}
